@@ -1,0 +1,5 @@
+import type { BackupFiles } from '@/services/backupFiles';
+
+export function createDeviceBackupFiles(): BackupFiles {
+  return {};
+}

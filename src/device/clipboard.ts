@@ -1,0 +1,5 @@
+import type { Clipboard } from '@/services/clipboard';
+
+export function createDeviceClipboard(): Clipboard {
+  return {};
+}

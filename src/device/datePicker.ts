@@ -1,0 +1,5 @@
+import type { DatePicker } from '@/services/datePicker';
+
+export function createDeviceDatePicker(): DatePicker {
+  return {};
+}

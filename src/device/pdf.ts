@@ -1,0 +1,5 @@
+import type { Pdf } from '@/services/pdf';
+
+export function createDevicePdf(): Pdf {
+  return {};
+}

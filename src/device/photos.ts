@@ -1,0 +1,5 @@
+import type { Photos } from '@/services/photos';
+
+export function createDevicePhotos(): Photos {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Sharing } from '@/services/sharing';
+
+export function createDeviceSharing(): Sharing {
+  return { shareTextFile: async () => undefined };
+}

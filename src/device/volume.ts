@@ -1,0 +1,5 @@
+import type { Volume } from '@/services/volume';
+
+export function createDeviceVolume(): Volume {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type ThermalState = 'nominal' | 'fair' | 'serious' | 'critical';
+
+export type Thermal = {
+  getState(): ThermalState;
+};

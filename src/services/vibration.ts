@@ -1,0 +1,5 @@
+import type { Cue } from './audio';
+
+export type Vibration = {
+  playCue(cue: Cue): void;
+};

@@ -1,0 +1,7 @@
+import type { StoreContext } from './storeContext';
+
+export type AlarmStore = object;
+
+export function createAlarmStore(_context: StoreContext): AlarmStore {
+  return {};
+}

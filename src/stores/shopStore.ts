@@ -1,0 +1,7 @@
+import type { StoreContext } from './storeContext';
+
+export type ShopStore = object;
+
+export function createShopStore(_context: StoreContext): ShopStore {
+  return {};
+}
