@@ -1,0 +1,1 @@
+export { BikeListScreen as default } from '@/screens/bikes/BikeListScreen';

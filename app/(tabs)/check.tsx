@@ -1,0 +1,1 @@
+export { CheckListScreen as default } from '@/screens/check/CheckListScreen';

@@ -1,0 +1,1 @@
+export { SafetyNotesScreen as default } from '@/screens/safety/SafetyNotesScreen';

@@ -1,0 +1,7 @@
+import type { Brightness } from '@/services/brightness';
+
+export type FakeBrightness = Brightness;
+
+export function createFakeBrightness(): FakeBrightness {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Clipboard } from '@/services/clipboard';
+
+export type FakeClipboard = Clipboard;
+
+export function createFakeClipboard(): FakeClipboard {
+  return {};
+}

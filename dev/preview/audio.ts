@@ -1,0 +1,5 @@
+import { createFakeAudio, type FakeAudio } from '../fakes/audio';
+
+export function createPreviewAudio(): FakeAudio {
+  return createFakeAudio();
+}

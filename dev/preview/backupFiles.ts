@@ -1,0 +1,5 @@
+import { createFakeBackupFiles, type FakeBackupFiles } from '../fakes/backupFiles';
+
+export function createPreviewBackupFiles(): FakeBackupFiles {
+  return createFakeBackupFiles();
+}

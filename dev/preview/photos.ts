@@ -1,0 +1,5 @@
+import { createFakePhotos, type FakePhotos } from '../fakes/photos';
+
+export function createPreviewPhotos(): FakePhotos {
+  return createFakePhotos();
+}

@@ -1,0 +1,5 @@
+import { createFakeSharing, type FakeSharing } from '../fakes/sharing';
+
+export function createPreviewSharing(): FakeSharing {
+  return createFakeSharing();
+}

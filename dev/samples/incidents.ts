@@ -1,0 +1,3 @@
+import type { AppDependencies } from '@/hooks/appContext';
+
+export async function loadSampleIncidents(_app: AppDependencies): Promise<void> {}

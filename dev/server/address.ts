@@ -1,0 +1,3 @@
+export const DEV_SERVER_HOST = '127.0.0.1';
+export const DEV_SERVER_PORT = 8090;
+export const DEV_SERVER_URL = `http://${DEV_SERVER_HOST}:${DEV_SERVER_PORT}`;

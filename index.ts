@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { createElement, type ReactElement } from 'react';
+
+import { AppProviders } from '@/components/app/AppProviders';
+import { createDeviceServices } from '@/device';
+import { createStores } from '@/stores/createStores';
+
+const services = createDeviceServices();
+const stores = createStores(services);
+
+void SplashScreen.preventAutoHideAsync();
+void stores.launch.run().then(SplashScreen.hideAsync);
+
+function App(): ReactElement {
+  const router = createElement(ExpoRoot, { context: require.context('./app') });
+  return createElement(AppProviders, { services, stores }, router);
+}
+
+registerRootComponent(App);

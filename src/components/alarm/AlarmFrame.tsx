@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+type Props = { children: ReactNode };
+
+export function AlarmFrame({ children }: Props): ReactNode {
+  return children;
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+
+type Props = { title: string; children: ReactNode };
+
+export function Section({ title, children }: Props): ReactElement {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, marginTop: spacing.sm },
+});
