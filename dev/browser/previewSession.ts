@@ -18,7 +18,7 @@ export type PreviewSession = {
   close(): Promise<void>;
 };
 
-function findChromium(): string {
+export function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
