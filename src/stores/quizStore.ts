@@ -1,7 +1,12 @@
+import { compareQuizResults, type QuizResult } from '@/logic/quiz';
+import { createQuizStorage } from '@/storage/quizStorage';
+
+import { createRecordStore, type RecordStore } from './recordStore';
 import type { StoreContext } from './storeContext';
 
-export type QuizStore = { load(): Promise<void> };
+/** Holds the completed rounds, oldest first. */
+export type QuizStore = RecordStore<QuizResult>;
 
-export function createQuizStore(_context: StoreContext): QuizStore {
-  return { load: async () => undefined };
+export function createQuizStore({ database, runWrite }: StoreContext): QuizStore {
+  return createRecordStore(runWrite, createQuizStorage(database), compareQuizResults);
 }
