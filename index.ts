@@ -5,10 +5,16 @@ import { createElement, type ReactElement } from 'react';
 
 import { AppProviders } from '@/components/app/AppProviders';
 import { createDeviceServices } from '@/device';
+import { defineLocationTask } from '@/device/location';
 import { createStores } from '@/stores/createStores';
 
 const services = createDeviceServices();
 const stores = createStores(services);
+
+defineLocationTask(async (fixes) => {
+  await stores.launch.run();
+  await stores.rideRecorder.handleFixes(fixes);
+});
 
 void SplashScreen.preventAutoHideAsync();
 void stores.launch.run().then(SplashScreen.hideAsync);

@@ -21,6 +21,8 @@ export async function completeRemoval(database: Database): Promise<void> {
 /** Removes all of `keys` or none of them, even if the process ends partway. */
 export async function removeAtomically(database: Database, keys: readonly string[]): Promise<void> {
   await completeRemoval(database);
-  await scheduleRemoval(database, keys);
-  await completeRemoval(database);
+  // A full disk rejects the list. The removal still runs, because it is what frees space.
+  await scheduleRemoval(database, keys).catch(() => undefined);
+  await database.remove(keys);
+  await database.remove([PENDING_REMOVAL_KEY]);
 }

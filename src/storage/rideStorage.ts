@@ -47,10 +47,10 @@ export function createRideStorage(database: Database): RideStorage {
       await records.save(ride);
     },
     remove: (rideIds) =>
-      removeAtomically(
-        database,
-        rideIds.flatMap((id) => [records.getKey(id), TRACK_KEY_PREFIX + id]),
-      ),
+      removeAtomically(database, [
+        ...rideIds.map(records.getKey),
+        ...rideIds.map((id) => TRACK_KEY_PREFIX + id),
+      ]),
     async removeOrphanedTracks() {
       // The track of a damaged ride stays, like the ride's raw value.
       const rideIds = new Set([

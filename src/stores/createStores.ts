@@ -16,6 +16,8 @@ import { createIncidentStore, type IncidentStore } from './incidentStore';
 import { createLaunchStore, type LaunchStore } from './launchStore';
 import { createLocationAccessStore, type LocationAccessStore } from './locationAccessStore';
 import { createQuizStore, type QuizStore } from './quizStore';
+import { createRideCompletionStore, type RideCompletionStore } from './ride/rideCompletionStore';
+import { createRideRecorder, type RideRecorder } from './ride/rideRecorder';
 import { createRideHistoryStore, type RideHistoryStore } from './rideHistoryStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createShopStore, type ShopStore } from './shopStore';
@@ -29,6 +31,8 @@ export type Stores = {
   settings: SettingsStore;
   locationAccess: LocationAccessStore;
   rideHistory: RideHistoryStore;
+  rideCompletion: RideCompletionStore;
+  rideRecorder: RideRecorder;
   alarm: AlarmStore;
   bikes: BikeStore;
   incidents: IncidentStore;
@@ -57,6 +61,13 @@ export function createStores(services: Services): Stores {
   const settings = createSettingsStore(context);
   const locationAccess = createLocationAccessStore(context);
   const rideHistory = createRideHistoryStore(context);
+  const rideCompletion = createRideCompletionStore(context, rideHistory);
+  const rideRecorder = createRideRecorder(context, {
+    settings,
+    locationAccess,
+    rideHistory,
+    rideCompletion,
+  });
   const alarm = createAlarmStore(context);
   const bikes = createBikeStore(context);
   const incidents = createIncidentStore(context);
@@ -71,7 +82,7 @@ export function createStores(services: Services): Stores {
     await settings.load();
     await Promise.all([
       locationAccess.refresh(),
-      rideHistory.load(),
+      rideHistory.load().then(rideCompletion.load),
       bikes.load(),
       incidents.load(),
       checks.load(),
@@ -86,6 +97,8 @@ export function createStores(services: Services): Stores {
     settings,
     locationAccess,
     rideHistory,
+    rideCompletion,
+    rideRecorder,
     alarm,
     bikes,
     incidents,

@@ -1,1 +1,3 @@
-export const ride = {};
+export const ride = {
+  notification: { title: 'Recording your ride', body: 'Chirin will warn you if you go too fast.' },
+};
