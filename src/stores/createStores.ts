@@ -75,6 +75,8 @@ export function createStores(services: Services): Stores {
   const shops = createShopStore(context);
   const quiz = createQuizStore(context);
 
+  bikes.subscribe(({ records }) => incidents.syncBikes(records));
+
   const launch = createLaunchStore(async () => {
     await migrateDatabase(database);
     await completeRemoval(database);
