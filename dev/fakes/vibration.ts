@@ -1,9 +1,17 @@
 import type { Cue } from '@/services/audio';
 import type { Vibration } from '@/services/vibration';
 
-export type FakeVibration = Vibration & { playedCues: Cue[] };
+export type FakeVibration = Vibration & { playedCues: Cue[]; isAlarmVibrating: boolean };
 
 export function createFakeVibration(): FakeVibration {
-  const playedCues: Cue[] = [];
-  return { playedCues, playCue: (cue) => playedCues.push(cue) };
+  const vibration: FakeVibration = {
+    playedCues: [],
+    isAlarmVibrating: false,
+    playCue(cue) {
+      if (!vibration.isAlarmVibrating) vibration.playedCues.push(cue);
+    },
+    startAlarm: () => void (vibration.isAlarmVibrating = true),
+    stopAlarm: () => void (vibration.isAlarmVibrating = false),
+  };
+  return vibration;
 }
