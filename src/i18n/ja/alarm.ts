@@ -1,4 +1,20 @@
 import type { alarm as english } from '../en/alarm';
 import type { Translation } from '../translation';
 
-export const alarm: Translation<typeof english> = {};
+export const alarm: Translation<typeof english> = {
+  title: '防犯ブザー',
+  start: 'ブザーを鳴らす',
+  stop: 'ブザーを止める',
+  stopShort: '停止',
+  call: '110番に電話',
+  callLabel: '110番に電話（警察）',
+  status: { off: '危険を感じたら', sounding: 'ブザー作動中', vibrationOnly: '振動のみ作動中' },
+  hints: {
+    off: 'マナーモードや画面ロック中でも、最大音量で鳴り続けます。',
+    sounding: '人のいる場所へ逃げてください。110番に電話すると、ブザーは止まります。',
+    vibrationOnly: '音を出せないため、再試行しています。大声で助けを呼ぶか、110番してください。',
+  },
+  headphones: 'イヤホン接続中は、音がイヤホンから出ます。先に接続を外してください。',
+  openHint: '防犯ブザーの画面を開きます',
+  notification: 'ブザー作動中（アプリを開いて停止）',
+};
