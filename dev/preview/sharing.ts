@@ -1,5 +1,24 @@
+import { Platform } from 'react-native';
+
+import { createDeviceSharing } from '@/device/sharing';
+import type { TextFile } from '@/services/sharing';
+
 import { createFakeSharing, type FakeSharing } from '../fakes/sharing';
 
+function downloadTextFile({ fileName, mimeType, text }: TextFile): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+/** Downloads the file in a browser, and opens the real share sheet on a phone. */
 export function createPreviewSharing(): FakeSharing {
-  return createFakeSharing();
+  const sharing = createFakeSharing();
+  const recordTextFile = sharing.shareTextFile;
+  const deliverTextFile =
+    Platform.OS === 'web' ? downloadTextFile : createDeviceSharing().shareTextFile;
+  sharing.shareTextFile = (file) => recordTextFile(file).then(() => deliverTextFile(file));
+  return sharing;
 }

@@ -85,9 +85,9 @@ export const history = {
     within: 'Within the reference speed all the way.',
   },
   events: {
-    title: 'Over reference speed',
+    title: 'Over reference speed ({{eventCount}})',
     details: '{{time}} · peak {{kmh}} km/h',
-    suspect: 'Suspect: weak GPS',
+    suspect: 'Suspect: GPS was weak',
     none: 'No speed warnings on this ride',
     showAll: 'Show all {{eventCount}}',
   },

@@ -12,7 +12,7 @@ export const history: Translation<typeof english> = {
     time: '時間',
     kcal: 'kcal',
     warnings: '警告',
-    rides: '走行回数',
+    rides: '回数',
     average: '平均 km/h',
     maximum: '最高 km/h',
     withinReference: '基準速度内',
@@ -90,7 +90,7 @@ export const history: Translation<typeof english> = {
     within: '最後まで基準速度内で走りました。',
   },
   events: {
-    title: '速度超過',
+    title: '速度超過（{{eventCount}}回）',
     details: '{{time}}・最高 {{kmh}} km/h',
     suspect: 'GPS不安定・誤検知の可能性',
     none: '速度の警告はありませんでした',
