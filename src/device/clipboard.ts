@@ -1,5 +1,7 @@
+import { setStringAsync } from 'expo-clipboard';
+
 import type { Clipboard } from '@/services/clipboard';
 
 export function createDeviceClipboard(): Clipboard {
-  return {};
+  return { copyText: (text) => setStringAsync(text) };
 }

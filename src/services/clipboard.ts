@@ -1,1 +1,4 @@
-export type Clipboard = object;
+export type Clipboard = {
+  /** Resolves to false when the system refuses the copy. */
+  copyText(text: string): Promise<boolean>;
+};

@@ -1,15 +1,68 @@
-import type { Bike } from '@/logic/bike';
-import { createBikeStorage } from '@/storage/bikeStorage';
+import { difference } from 'es-toolkit/array';
+import type { StoreApi } from 'zustand/vanilla';
 
-import { createRecordStore, type RecordStore } from './recordStore';
+import { type Bike, getBikePhotoNames } from '@/logic/bike';
+import type { BikeDraft } from '@/logic/bikeForm';
+import { createBikeDraftStorage, createBikeStorage } from '@/storage/bikeStorage';
+
+import { createRecordStore, type RecordState, type RecordStore } from './recordStore';
 import type { StoreContext } from './storeContext';
 
-export type BikeStore = RecordStore<Bike>;
+/** Writes resolve as `RunWrite` does. A photo file is deleted only after its last reference. */
+export type BikeStore = StoreApi<RecordState<Bike>> & {
+  /** Form input that outlives the process, one record per open form. */
+  drafts: RecordStore<BikeDraft>;
+  load(): Promise<void>;
+  /** Adds or replaces `bike`, and deletes the photos that it no longer has. */
+  save(bike: Bike): Promise<boolean>;
+  /** Removes the bike `id` with its draft and its photos. */
+  remove(id: string): Promise<boolean>;
+  /** Returns the photo names that any bike or draft references. */
+  getPhotoNames(): string[];
+  /** Removes the draft `id`, and deletes those of `photoNames` that nothing else references. */
+  discardDraft(id: string, photoNames: readonly string[]): Promise<void>;
+};
 
-export function createBikeStore({ database, runWrite }: StoreContext): BikeStore {
-  return createRecordStore(
+export function createBikeStore({ services, database, runWrite }: StoreContext): BikeStore {
+  const bikes = createRecordStore(
     runWrite,
     createBikeStorage(database),
     (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
   );
+  const drafts = createRecordStore(runWrite, createBikeDraftStorage(database), (first, second) =>
+    first.id.localeCompare(second.id),
+  );
+
+  function getPhotoNames(): string[] {
+    const draftValues = drafts.getState().records.map((draft) => draft.values);
+    return [...bikes.getState().records, ...draftValues].flatMap(getBikePhotoNames);
+  }
+
+  async function removeUnreferencedPhotos(candidateNames: readonly string[]): Promise<void> {
+    // A file that cannot be deleted now is an orphan, which the next launch removes.
+    await services.photos.remove(difference(candidateNames, getPhotoNames())).catch(() => {});
+  }
+
+  /** Runs `write`, then deletes the photos whose last reference it removed. */
+  async function writeAndRemovePhotos(write: () => Promise<boolean>): Promise<boolean> {
+    const previousNames = getPhotoNames();
+    const isWritten = await write();
+    await removeUnreferencedPhotos(previousNames);
+    return isWritten;
+  }
+
+  return {
+    ...bikes,
+    drafts,
+    getPhotoNames,
+    async load() {
+      await Promise.all([bikes.load(), drafts.load()]);
+    },
+    save: (bike) => writeAndRemovePhotos(() => bikes.save(bike)),
+    remove: (id) => writeAndRemovePhotos(async () => (await drafts.remove(id)) && bikes.remove(id)),
+    async discardDraft(id, photoNames) {
+      await writeAndRemovePhotos(() => drafts.remove(id));
+      await removeUnreferencedPhotos(photoNames);
+    },
+  };
 }

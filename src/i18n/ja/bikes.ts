@@ -1,4 +1,125 @@
 import type { bikes as english } from '../en/bikes';
 import type { Translation } from '../translation';
 
-export const bikes: Translation<typeof english> = {};
+export const bikes: Translation<typeof english> = {
+  add: '自転車を登録',
+  addAnother: '自転車を追加',
+  callInsurer: '保険会社に電話',
+  notRecorded: '未入力',
+  empty: {
+    title: 'もしもに備えて登録',
+    message:
+      '盗難や事故のとき、警察や保険会社に聞かれる情報をまとめておけます。圏外でも確認できます。',
+  },
+  storedOnPhone: '登録内容はこの端末に保存され、圏外でも使えます。',
+  draft: {
+    title: '入力途中の内容があります',
+    message: '編集中にアプリが終了しました。入力した内容は残っています。',
+    resume: '入力を続ける',
+  },
+  fields: {
+    nickname: 'ニックネーム',
+    maker: 'メーカー',
+    model: '車種',
+    colour: '色',
+    frameNo: '車体番号',
+    antiTheftRegNo: '防犯登録番号',
+    purchaseDate: '購入日',
+    insurer: '保険会社',
+    policyNo: '証券番号',
+    validUntil: '保険の満期日',
+    claimsPhone: '事故受付電話',
+    photoNames: '自転車の写真',
+    slipPhotoNames: '防犯登録の控え',
+  },
+  sections: { bike: '基本情報', identification: '防犯登録・車体番号', insurance: '保険' },
+  insuranceStatus: {
+    none: '保険未入力',
+    noExpiryDate: '満期日未入力',
+    valid: '保険期間内',
+    expiresSoon: 'まもなく満期',
+    expired: '期限切れ',
+  },
+  detail: {
+    title: '自転車の詳細',
+    missingNumbers: {
+      title: '番号を控えておきましょう',
+      message: '防犯登録番号と車体番号は、盗まれた自転車を見つける手がかりになります。',
+      action: '番号を入力',
+    },
+    noInsurance: '保険を登録しておくと、事故のときにワンタップで保険会社へ電話できます。',
+    addInsurance: '保険を入力',
+    learnInsurance: '自転車保険について',
+    delete: 'この自転車を削除',
+    deleteTitle: '「{{nickname}}」を削除しますか？',
+    deleteMessage:
+      '登録内容、保険、写真を削除します。事故・盗難の記録にある自転車の情報は残ります。',
+  },
+  policeCard: {
+    title: '警察の窓口で見せる',
+    open: '警察提示カード',
+    openFor: '警察提示カード: {{nickname}}',
+  },
+  form: {
+    addTitle: '自転車を登録',
+    editTitle: '自転車を編集',
+    placeholders: {
+      nickname: '例：通勤用',
+      maker: '例：ブリヂストン',
+      model: '例：TB1',
+      colour: '入力するか、下から選択',
+      frameNo: '例：B4K123456',
+      antiTheftRegNo: '例：世田谷 A-12345',
+      claimsPhone: '例：0120-123-456',
+    },
+    hints: {
+      nickname: '必須です。ほかの項目はあとからでも入力できます。',
+      frameNo: 'ハンドルの下やペダルの付け根の裏側に刻印されています。',
+      antiTheftRegNo: '車体の防犯登録シールや、登録カードの控えにあります。',
+      photoNames: '横からの全体と、傷やステッカーなどの特徴を。',
+      slipPhotoNames: '購入時に受け取る控えは、持ち主であることの証明になります。',
+    },
+    errors: {
+      nicknameRequired: 'ニックネームを入力してください。',
+      tooLong: '{{maxLength}}文字以内で入力してください。',
+      notAlphanumeric: '英字と数字だけで入力してください。',
+      invalidPhone: '電話番号を市外局番から1件入力してください。',
+      futureDate: '今日以前の日付を選んでください。',
+    },
+    discard: {
+      title: '変更を破棄しますか？',
+      message: '入力した内容はまだ保存されていません。',
+      confirm: '破棄する',
+      cancel: '編集を続ける',
+    },
+  },
+  copy: {
+    action: 'コピー',
+    label: '{{label}}をコピー',
+    done: 'コピー済み',
+    failed: 'コピーできませんでした。メモしてください。',
+  },
+  dateField: { notSet: '未設定', clear: '{{label}}を消去', done: '完了' },
+  photos: {
+    title: '写真',
+    camera: '撮影',
+    library: '写真を選ぶ',
+    view: '{{label}}の{{number}}枚目を表示',
+    remove: '{{label}}の{{number}}枚目を削除',
+    removeTitle: 'この写真を削除しますか？',
+    removeConfirm: '削除',
+    zoomHint: 'ピンチまたはダブルタップで拡大できます。',
+    denied: {
+      title: 'カメラを使用できません',
+      message: '設定でカメラを許可するか、保存済みの写真を選んでください。',
+    },
+    failed: {
+      title: '写真を追加できませんでした',
+      message: '端末の空き容量を確認して、もう一度試すか別の写真を選んでください。',
+    },
+    missing: {
+      title: '写真を開けませんでした',
+      message: 'ファイルが見つからないか壊れています。削除して、もう一度追加してください。',
+    },
+  },
+};

@@ -1,5 +1,0 @@
-import type { DatePicker } from '@/services/datePicker';
-
-export function createDeviceDatePicker(): DatePicker {
-  return {};
-}

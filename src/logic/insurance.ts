@@ -1,0 +1,18 @@
+import type { Insurance } from './bike';
+import { DAY_MS } from './time';
+
+const EXPIRY_WARNING_DAYS = 30;
+
+/** `none` has no details at all; `noExpiryDate` has some, but no `validUntil`. */
+export type InsuranceStatus = 'none' | 'noExpiryDate' | 'valid' | 'expiresSoon' | 'expired';
+
+/** Cover includes the day `validUntil`. `today` is a YYYY-MM-DD day. */
+export function getInsuranceStatus(insurance: Insurance, today: string): InsuranceStatus {
+  const { insurer, policyNo, claimsPhone, validUntil } = insurance;
+  if (!validUntil) return insurer || policyNo || claimsPhone ? 'noExpiryDate' : 'none';
+
+  // Both days parse as midnight UTC, so their difference is a whole number of days.
+  const remainingDayCount = (Date.parse(validUntil) - Date.parse(today)) / DAY_MS;
+  if (remainingDayCount < 0) return 'expired';
+  return remainingDayCount <= EXPIRY_WARNING_DAYS ? 'expiresSoon' : 'valid';
+}
