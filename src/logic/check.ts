@@ -61,6 +61,13 @@ export type CheckStatus = CheckResult['status'];
 export type CheckDraft = z.infer<typeof checkDraftSchema>;
 export type CheckSession = z.infer<typeof checkSessionSchema>;
 
+export type CheckSummary = {
+  /** `repaired`: every fault has been cleared. `partial`: no fault, but some items are unchecked. */
+  verdict: 'repair' | 'repaired' | 'partial' | 'ok';
+  openFaults: CheckResult[];
+  okCount: number;
+};
+
 export type CheckPoint = {
   text: LocalizedText;
   /** Set when the point applies only to bikes with this equipment. */
@@ -149,10 +156,23 @@ export function findOpenFaults(
   check: CheckSession,
   allChecks: readonly CheckSession[],
 ): CheckResult[] {
+  const faults = filterByStatus(check.results, 'repair');
   const laterChecks = allChecks.filter(
     (other) => other.date > check.date && (!check.bike || other.bike?.id === check.bike.id),
   );
-  return filterByStatus(check.results, 'repair').filter(
+  return faults.filter(
     ({ itemId }) => ![check, ...laterChecks].some((other) => isItemInWorkingOrder(other, itemId)),
   );
+}
+
+export function summariseCheck(
+  check: CheckSession,
+  allChecks: readonly CheckSession[],
+): CheckSummary {
+  const openFaults = findOpenFaults(check, allChecks);
+  const okCount = filterByStatus(check.results, 'ok').length;
+  const counts = { openFaults, okCount };
+  if (openFaults.length > 0) return { verdict: 'repair', ...counts };
+  if (filterByStatus(check.results, 'repair').length > 0) return { verdict: 'repaired', ...counts };
+  return { verdict: okCount === CHECK_ITEM_COUNT ? 'ok' : 'partial', ...counts };
 }

@@ -1,0 +1,1 @@
+export { SavedCheckScreen as default } from '@/screens/check/SavedCheckScreen';

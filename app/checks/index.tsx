@@ -1,0 +1,1 @@
+export { CheckHistoryScreen as default } from '@/screens/check/CheckHistoryScreen';

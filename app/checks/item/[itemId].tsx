@@ -1,0 +1,1 @@
+export { CheckItemScreen as default } from '@/screens/check/CheckItemScreen';

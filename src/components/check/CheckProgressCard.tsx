@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CHECK_ITEM_COUNT, type CheckResult, countAnswers } from '@/logic/check';
+import { radius, spacing } from '@/theme/tokens';
+
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { ProgressBar } from '../common/ProgressBar';
+import { BicycleDrawing } from './BicycleDrawing';
+import { toPartHighlights } from './partHighlights';
+
+type Props = { bikeName?: string; results: readonly CheckResult[] };
+
+export function CheckProgressCard({ bikeName, results }: Props): ReactElement {
+  const { t } = useTranslation();
+  const answerCount = countAnswers(results);
+
+  return (
+    <Card variant="pastel" style={styles.card}>
+      <View style={styles.summary}>
+        <AppText variant="heading">{bikeName ?? t('check.unnamedBike')}</AppText>
+        <AppText variant="label" tone="secondary">
+          {answerCount === 0
+            ? t('check.intro')
+            : t('check.progress', { answerCount, itemCount: CHECK_ITEM_COUNT })}
+        </AppText>
+        <ProgressBar
+          value={answerCount}
+          max={CHECK_ITEM_COUNT}
+          accessibilityLabel={t('check.progressLabel')}
+        />
+      </View>
+      <BicycleDrawing highlights={toPartHighlights(results)} style={styles.drawing} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  summary: { flex: 1, gap: spacing.xs, paddingLeft: spacing.xs },
+  drawing: { width: '40%', borderRadius: radius.sm },
+});

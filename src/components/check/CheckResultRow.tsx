@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCheckItemTitles } from '@/hooks/useCheckItemTitles';
+import type { CheckResult } from '@/logic/check';
+
+import { AppText } from '../common/AppText';
+import { ListRow } from '../common/ListRow';
+import { StatusPill } from '../common/StatusPill';
+import { NumberBadge } from './NumberBadge';
+
+const PILLS = {
+  ok: { icon: 'checkmark', tone: 'ok' },
+  repair: { icon: 'build', tone: 'caution' },
+  repaired: { icon: 'checkmark-done', tone: 'ok' },
+} as const;
+
+type Props = { result: CheckResult; isRepaired?: boolean; onPress?: () => void };
+
+export function CheckResultRow({ result, isRepaired = false, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const title = useCheckItemTitles().getTitle(result.itemId);
+  const status = isRepaired ? 'repaired' : result.status;
+  const statusLabel = t(`check.status.${status}`);
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={result.note}
+      accessibilityLabel={[title, statusLabel, result.note.trim()]
+        .filter(Boolean)
+        .join(t('check.listSeparator'))}
+      leading={<NumberBadge value={result.itemId} />}
+      trailing={
+        <View style={styles.status}>
+          {status === 'unchecked' ? (
+            <AppText variant="label" tone="secondary">
+              {statusLabel}
+            </AppText>
+          ) : (
+            <StatusPill label={statusLabel} {...PILLS[status]} />
+          )}
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { maxWidth: '45%' },
+});
