@@ -6,7 +6,13 @@ import type { Shade } from '@/theme/bicycleColors';
 type Point = { x: number; y: number };
 
 /** An SVG path, stroked at `width` or else filled. */
-export type Shape = { part: BikePart; shade: Shade; path: string; width?: number; opacity?: number };
+export type Shape = {
+  part: BikePart;
+  shade: Shade;
+  path: string;
+  width?: number;
+  opacity?: number;
+};
 
 export const VIEW_BOX = { x: -18, y: -10, width: 400, height: 240 } as const;
 
@@ -53,8 +59,7 @@ function createWheelShapes(hub: Point): Shape[] {
   ];
 }
 
-const BASKET_MESH =
-  'M278 42l3 39M290 42l1 39M302 42l-1 39M314 42l-3 39M268 55h56M270 68h52';
+const BASKET_MESH = 'M278 42l3 39M290 42l1 39M302 42l-1 39M314 42l-3 39M268 55h56M270 68h52';
 
 /** A city bike facing right, in painting order: far side first. */
 export const BICYCLE_SHAPES: readonly Shape[] = [

@@ -1,6 +1,8 @@
 export const check = {
   title: 'Bike check',
   unnamedBike: 'Your bike',
+  changeBike: 'Change bike',
+  chooseBike: 'Which bike?',
   intro: 'Takes about five minutes',
   progress: '{{answerCount}} of {{itemCount}}',
   progressLabel: 'Items checked',
@@ -46,8 +48,8 @@ export const check = {
     okCount: '{{okCount}} of {{itemCount}} OK',
     allOk: 'All OK',
     verdict: {
-      repair_one: '{{count}} item needs repair. Well spotted!',
-      repair_other: '{{count}} items need repair. Well spotted!',
+      repair_one: '{{count}} item needs repair.\nWell spotted!',
+      repair_other: '{{count}} items need repair.\nWell spotted!',
       repaired: 'Everything this check found has been repaired.',
       partial_one: 'No faults so far. {{count}} item wasn’t checked.',
       partial_other: 'No faults so far. {{count}} items weren’t checked.',

@@ -4,6 +4,8 @@ import type { Translation } from '../translation';
 export const check: Translation<typeof english> = {
   title: '自転車の点検',
   unnamedBike: 'あなたの自転車',
+  changeBike: '自転車を変更',
+  chooseBike: '点検する自転車',
   intro: '5分ほどで終わります',
   progress: '{{answerCount}} / {{itemCount}}',
   progressLabel: '点検済みの項目',

@@ -66,7 +66,11 @@ export function CheckListScreen(): ReactElement {
       }
       footer={<CheckListActions results={draft.results} onOpenItem={openItem} onSave={saveCheck} />}
     >
-      <CheckProgressCard bikeName={bike?.nickname} results={draft.results} />
+      <CheckProgressCard
+        bikeName={bike?.nickname}
+        results={draft.results}
+        onChangeBike={bikes.length > 1 ? () => router.navigate('/checks/bike') : undefined}
+      />
       {faults.length > 0 && <RepairPrompt faults={faults} />}
       {lastCheck && !isStarted && (
         <SavedCheckCard

@@ -1,0 +1,1 @@
+export { CheckBikeScreen as default } from '@/screens/check/CheckBikeScreen';
