@@ -7,6 +7,8 @@ export const scenes: Scenes = {
   },
   async flashing({ page, open, press, t }) {
     await open('/light');
+    // Holds the first dark phase by making the flash interval fire only once.
+    await page.evaluate('globalThis.setInterval = globalThis.setTimeout; undefined');
     await press(t('light.modes.flashing'), 'radio');
     await page.getByRole('alert').waitFor({ state: 'detached' });
   },

@@ -9,10 +9,13 @@ import { colors, radius, spacing } from '@/theme/tokens';
 
 import { PulseRing } from './PulseRing';
 
+const MAX_RING_SIZE = 360;
 /** The largest share of the window's height that the button takes. */
 const MAX_HEIGHT_RATIO = 0.4;
 /** The diameter of the solid disc, as a share of the ring around it. */
 const DISC_RATIO = 0.86;
+/** On a smaller disc, the Japanese label would wrap in the display type size. */
+const MIN_DISPLAY_TYPE_DISC_SIZE = 260;
 
 type Props = { isOn: boolean; onPress(): void };
 
@@ -20,7 +23,7 @@ type Props = { isOn: boolean; onPress(): void };
 export function AlarmButton({ isOn, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const ringSize = Math.min(width - 2 * spacing.lg, height * MAX_HEIGHT_RATIO);
+  const ringSize = Math.min(width - 2 * spacing.lg, height * MAX_HEIGHT_RATIO, MAX_RING_SIZE);
   const discSize = ringSize * DISC_RATIO;
   const label = t(isOn ? 'alarm.stop' : 'alarm.start');
   const color = isOn ? colors.dangerDark : colors.white;
@@ -32,7 +35,7 @@ export function AlarmButton({ isOn, onPress }: Props): ReactElement {
         <View style={[styles.disc, isOn && styles.discOn, { width: discSize, height: discSize }]}>
           <Icon name={isOn ? 'stop' : 'megaphone'} size={discSize / 3} color={color} />
           <AppText
-            variant={discSize > 240 ? 'display' : 'title'}
+            variant={discSize > MIN_DISPLAY_TYPE_DISC_SIZE ? 'display' : 'title'}
             isCentered
             maxFontSizeMultiplier={1.2}
             style={{ color }}

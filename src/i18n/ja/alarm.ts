@@ -10,9 +10,9 @@ export const alarm: Translation<typeof english> = {
   callLabel: '110番に電話（警察）',
   status: { off: '危険を感じたら', sounding: 'ブザー作動中', vibrationOnly: '振動のみ作動中' },
   hints: {
-    off: 'マナーモードや画面ロック中でも、最大音量で鳴り続けます。',
-    sounding: '人のいる場所へ逃げてください。110番に電話すると、ブザーは止まります。',
-    vibrationOnly: '音を出せないため、再試行しています。大声で助けを呼ぶか、110番してください。',
+    off: 'マナーモードや画面ロック中でも、\n最大音量で鳴り続けます。',
+    sounding: '人のいる場所へ逃げてください。\n110番にかけると音は止まります。',
+    vibrationOnly: '音を出せません（再試行中）。\n大声で助けを呼んでください。',
   },
   headphones: 'イヤホン接続中は、音がイヤホンから出ます。先に接続を外してください。',
   openHint: '防犯ブザーの画面を開きます',

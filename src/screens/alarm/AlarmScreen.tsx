@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 
 import { AlarmButton } from '@/components/alarm/AlarmButton';
 import { AppText } from '@/components/common/AppText';
-import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Note } from '@/components/common/Note';
@@ -15,9 +14,16 @@ import { useStores } from '@/hooks/appContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useLinks } from '@/hooks/useLinks';
+import type { AlarmStatus } from '@/stores/alarmStore';
 import { colors, spacing } from '@/theme/tokens';
 
 const POLICE_NUMBER = '110';
+
+const BACKGROUND_COLORS: Record<AlarmStatus, string> = {
+  off: colors.background,
+  sounding: colors.danger,
+  vibrationOnly: colors.dangerSurface,
+};
 
 export function AlarmScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,10 +31,10 @@ export function AlarmScreen(): ReactElement {
   const { dial } = useLinks();
   const status = useStore(alarm, (state) => state.status);
   const isOn = status !== 'off';
-  const statusText = t(`alarm.status.${status}`);
+  const hasSoundFailed = status === 'vibrationOnly';
   const hint = t(`alarm.hints.${status}`);
   useKeepAwake('alarm');
-  useAnnouncement(status === 'vibrationOnly' ? hint : null);
+  useAnnouncement(hasSoundFailed ? hint : null);
 
   function callPolice(): void {
     alarm.stop();
@@ -37,7 +43,7 @@ export function AlarmScreen(): ReactElement {
 
   return (
     <Screen
-      backgroundColor={isOn ? colors.danger : colors.background}
+      backgroundColor={BACKGROUND_COLORS[status]}
       header={<ScreenHeader title={t('alarm.title')} />}
       // In the footer the button never moves, and a sliding tap cannot turn into a scroll.
       footer={
@@ -54,16 +60,18 @@ export function AlarmScreen(): ReactElement {
         </>
       }
     >
-      {status === 'vibrationOnly' ? (
-        <Banner icon="volume-mute" title={statusText} message={hint} />
-      ) : (
-        <View style={styles.status}>
-          <AppText role="heading" variant="display" isCentered maxFontSizeMultiplier={1.4}>
-            {statusText}
-          </AppText>
-          <AppText isCentered>{hint}</AppText>
-        </View>
-      )}
+      <View style={styles.status}>
+        <AppText
+          role="heading"
+          variant="display"
+          tone={hasSoundFailed ? 'caution' : 'default'}
+          isCentered
+          maxFontSizeMultiplier={1.4}
+        >
+          {t(`alarm.status.${status}`)}
+        </AppText>
+        <AppText isCentered>{hint}</AppText>
+      </View>
       <Card>
         <Note icon="headset-outline" text={t('alarm.headphones')} />
         <Note text={t('safety.notes.armband')} />
