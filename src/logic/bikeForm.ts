@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { bikeDetailsSchema, bikePhotosSchema } from './bike';
+import { type Bike, bikeDetailsSchema, bikePhotosSchema } from './bike';
 import { countCharacters } from './characterCount';
 import { formatPhoneNumber, normalizePhoneNumber } from './phoneNumber';
 import { calendarDateSchema, idSchema } from './record';
 
+/** The most characters that each text field accepts. */
 export const MAX_LENGTHS = {
   nickname: 40,
   maker: 40,
@@ -12,12 +13,12 @@ export const MAX_LENGTHS = {
   colour: 40,
   frameNo: 30,
   antiTheftRegNo: 30,
-  insurer: 40,
-  policyNo: 30,
-  claimsPhone: 30,
+  'insurance.insurer': 40,
+  'insurance.policyNo': 30,
+  'insurance.claimsPhone': 30,
 } as const;
 
-export type BikeTextField = keyof typeof MAX_LENGTHS;
+export type BikeTextFieldName = keyof typeof MAX_LENGTHS;
 
 /** The messages of the schema's issues, which are keys of `bikes.form.errors`. */
 export type BikeFormError =
@@ -32,12 +33,10 @@ const bikeFormValuesSchema = z.object({
 
 export type BikeFormValues = z.infer<typeof bikeFormValuesSchema>;
 
-/** Unsaved input. `id` is the edited bike's ID, or `NEW_BIKE_ID`. */
+/** Unsaved input. `id` is the ID that the bike has, or will have once it is saved. */
 export const bikeDraftSchema = z.object({ id: idSchema, values: bikeFormValuesSchema });
 
 export type BikeDraft = z.infer<typeof bikeDraftSchema>;
-
-export const NEW_BIKE_ID = 'new';
 
 export const EMPTY_BIKE_FORM: BikeFormValues = {
   nickname: '',
@@ -56,6 +55,14 @@ export function getBikeFormValues(bike: BikeFormValues): BikeFormValues {
   return bikeFormValuesSchema.parse(bike);
 }
 
+/** Returns the draft of a bike that is not among the saved `bikes`, if any. */
+export function findNewBikeDraft(
+  drafts: readonly BikeDraft[],
+  bikes: readonly Bike[],
+): BikeDraft | undefined {
+  return drafts.find((draft) => !bikes.some((bike) => bike.id === draft.id));
+}
+
 /** Hyphens, dashes, the minus sign, and the long-vowel mark that a Japanese keyboard types. */
 const DASH_PATTERN = /[\u2010-\u2015\u2212]|ー(?=[\dA-Z])/g;
 
@@ -71,7 +78,7 @@ function normalizeFrameNo(text: string): string {
   return normalizeIdentifier(text).replace(/[ ー-]/g, '');
 }
 
-function createTextSchema(field: BikeTextField, normalizeText = normalizeSpaces): z.ZodString {
+function createTextSchema(field: BikeTextFieldName, normalizeText = normalizeSpaces): z.ZodString {
   return z
     .string()
     .overwrite(normalizeText)
@@ -89,13 +96,12 @@ export function createBikeFormSchema(today: string): z.ZodType<BikeFormValues, B
     antiTheftRegNo: createTextSchema('antiTheftRegNo', normalizeIdentifier),
     purchaseDate: calendarDateSchema.refine((date) => date <= today, 'futureDate').nullable(),
     insurance: z.object({
-      insurer: createTextSchema('insurer'),
-      policyNo: createTextSchema('policyNo', normalizeIdentifier),
+      insurer: createTextSchema('insurance.insurer'),
+      policyNo: createTextSchema('insurance.policyNo', normalizeIdentifier),
       validUntil: calendarDateSchema.nullable(),
-      claimsPhone: createTextSchema('claimsPhone', (text) => formatPhoneNumber(text.trim())).refine(
-        (text) => text === '' || normalizePhoneNumber(text) !== null,
-        'invalidPhone',
-      ),
+      claimsPhone: createTextSchema('insurance.claimsPhone', (text) =>
+        formatPhoneNumber(text.trim()),
+      ).refine((text) => text === '' || normalizePhoneNumber(text) !== null, 'invalidPhone'),
     }),
     ...bikePhotosSchema.shape,
   });

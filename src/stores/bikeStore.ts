@@ -5,13 +5,13 @@ import { type Bike, getBikePhotoNames } from '@/logic/bike';
 import type { BikeDraft } from '@/logic/bikeForm';
 import { createBikeDraftStorage, createBikeStorage } from '@/storage/bikeStorage';
 
-import { createRecordStore, type RecordState, type RecordStore } from './recordStore';
+import { createRecordStore, type RecordState } from './recordStore';
 import type { StoreContext } from './storeContext';
 
 /** Writes resolve as `RunWrite` does. A photo file is deleted only after its last reference. */
 export type BikeStore = StoreApi<RecordState<Bike>> & {
   /** Form input that outlives the process, one record per open form. */
-  drafts: RecordStore<BikeDraft>;
+  drafts: StoreApi<RecordState<BikeDraft>>;
   load(): Promise<void>;
   /** Adds or replaces `bike`, and deletes the photos that it no longer has. */
   save(bike: Bike): Promise<boolean>;
@@ -19,8 +19,10 @@ export type BikeStore = StoreApi<RecordState<Bike>> & {
   remove(id: string): Promise<boolean>;
   /** Returns the photo names that any bike or draft references. */
   getPhotoNames(): string[];
-  /** Removes the draft `id`, and deletes those of `photoNames` that nothing else references. */
-  discardDraft(id: string, photoNames: readonly string[]): Promise<void>;
+  /** Adds or replaces `draft`, and deletes the photos that only its previous version had. */
+  saveDraft(draft: BikeDraft): Promise<boolean>;
+  /** Removes the draft `id`, and deletes the photos that only it had. */
+  removeDraft(id: string): Promise<boolean>;
 };
 
 export function createBikeStore({ services, database, runWrite }: StoreContext): BikeStore {
@@ -38,16 +40,12 @@ export function createBikeStore({ services, database, runWrite }: StoreContext):
     return [...bikes.getState().records, ...draftValues].flatMap(getBikePhotoNames);
   }
 
-  async function removeUnreferencedPhotos(candidateNames: readonly string[]): Promise<void> {
-    // A file that cannot be deleted now is an orphan, which the next launch removes.
-    await services.photos.remove(difference(candidateNames, getPhotoNames())).catch(() => {});
-  }
-
   /** Runs `write`, then deletes the photos whose last reference it removed. */
   async function writeAndRemovePhotos(write: () => Promise<boolean>): Promise<boolean> {
     const previousNames = getPhotoNames();
     const isWritten = await write();
-    await removeUnreferencedPhotos(previousNames);
+    // A file that cannot be deleted now is an orphan, which the next launch removes.
+    await services.photos.remove(difference(previousNames, getPhotoNames())).catch(() => {});
     return isWritten;
   }
 
@@ -60,9 +58,7 @@ export function createBikeStore({ services, database, runWrite }: StoreContext):
     },
     save: (bike) => writeAndRemovePhotos(() => bikes.save(bike)),
     remove: (id) => writeAndRemovePhotos(async () => (await drafts.remove(id)) && bikes.remove(id)),
-    async discardDraft(id, photoNames) {
-      await writeAndRemovePhotos(() => drafts.remove(id));
-      await removeUnreferencedPhotos(photoNames);
-    },
+    saveDraft: (draft) => writeAndRemovePhotos(() => drafts.save(draft)),
+    removeDraft: (id) => writeAndRemovePhotos(() => drafts.remove(id)),
   };
 }

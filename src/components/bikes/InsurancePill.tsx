@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusPill } from '@/components/common/StatusPill';
 import { useToday } from '@/hooks/useToday';
+import { translateBilingually } from '@/i18n/bilingual';
 import type { Insurance } from '@/logic/bike';
 import { getInsuranceStatus } from '@/logic/insurance';
 
@@ -20,6 +21,6 @@ export function InsurancePill({ insurance, isBilingual = false }: Props): ReactE
   const { t } = useTranslation();
   const status = getInsuranceStatus(insurance, useToday());
   const key = `bikes.insuranceStatus.${status}` as const;
-  const label = isBilingual ? `${t(key, { lng: 'ja' })} ${t(key, { lng: 'en' })}` : t(key);
+  const label = isBilingual ? translateBilingually(t, key) : t(key);
   return <StatusPill label={label} {...APPEARANCES[status]} />;
 }

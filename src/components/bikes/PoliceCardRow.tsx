@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { translateBilingually } from '@/i18n/bilingual';
 import type { bikes } from '@/i18n/en/bikes';
 import { colors, spacing } from '@/theme/tokens';
 
@@ -25,7 +26,7 @@ export function PoliceCardRow({ field, value, isNumber = false, children }: Prop
     <View style={styles.row}>
       <View style={styles.heading}>
         <AppText variant="label" tone="secondary" style={styles.label}>
-          {t(labelKey, { lng: 'ja' })} {t(labelKey, { lng: 'en' })}
+          {translateBilingually(t, labelKey)}
         </AppText>
         {isNumber && value ? (
           <View style={styles.copyButton}>
@@ -39,7 +40,7 @@ export function PoliceCardRow({ field, value, isNumber = false, children }: Prop
         </AppText>
       ) : (
         <AppText variant="bodyStrong" tone="secondary">
-          {t('bikes.notRecorded', { lng: 'ja' })} {t('bikes.notRecorded', { lng: 'en' })}
+          {translateBilingually(t, 'bikes.notRecorded')}
         </AppText>
       )}
       {children}

@@ -29,7 +29,7 @@ export const bikes = {
     photoNames: 'Bike photos',
     slipPhotoNames: 'Registration slip',
   },
-  sections: { bike: 'Your bike', identification: 'Identification', insurance: 'Insurance' },
+  sections: { identification: 'Identification', insurance: 'Insurance' },
   insuranceStatus: {
     none: 'No insurance saved',
     noExpiryDate: 'No expiry date saved',
@@ -39,6 +39,7 @@ export const bikes = {
   },
   detail: {
     title: 'Bike details',
+    purchasedOn: 'Purchased {{date}}',
     missingNumbers: {
       title: 'Add the numbers the police ask for',
       message: 'The registration and frame numbers are how a stolen bike is traced back to you.',
@@ -46,7 +47,6 @@ export const bikes = {
     },
     noInsurance: 'Save your policy here to call your insurer in one tap after an accident.',
     addInsurance: 'Add insurance',
-    learnInsurance: 'About cyclist insurance',
     delete: 'Delete this bike',
     deleteTitle: 'Delete “{{nickname}}”?',
     deleteMessage:
@@ -60,6 +60,7 @@ export const bikes = {
   form: {
     addTitle: 'Add a bike',
     editTitle: 'Edit bike',
+    commonColours: 'Common colours',
     placeholders: {
       nickname: 'e.g. Commuter',
       maker: 'e.g. Bridgestone',

@@ -32,7 +32,7 @@ export const bikes: Translation<typeof english> = {
     photoNames: '自転車の写真',
     slipPhotoNames: '防犯登録の控え',
   },
-  sections: { bike: '基本情報', identification: '防犯登録・車体番号', insurance: '保険' },
+  sections: { identification: '防犯登録・車体番号', insurance: '保険' },
   insuranceStatus: {
     none: '保険未入力',
     noExpiryDate: '満期日未入力',
@@ -42,6 +42,7 @@ export const bikes: Translation<typeof english> = {
   },
   detail: {
     title: '自転車の詳細',
+    purchasedOn: '{{date}} 購入',
     missingNumbers: {
       title: '番号を控えておきましょう',
       message: '防犯登録番号と車体番号は、盗まれた自転車を見つける手がかりになります。',
@@ -49,7 +50,6 @@ export const bikes: Translation<typeof english> = {
     },
     noInsurance: '保険を登録しておくと、事故のときにワンタップで保険会社へ電話できます。',
     addInsurance: '保険を入力',
-    learnInsurance: '自転車保険について',
     delete: 'この自転車を削除',
     deleteTitle: '「{{nickname}}」を削除しますか？',
     deleteMessage:
@@ -63,6 +63,7 @@ export const bikes: Translation<typeof english> = {
   form: {
     addTitle: '自転車を登録',
     editTitle: '自転車を編集',
+    commonColours: 'よくある色',
     placeholders: {
       nickname: '例：通勤用',
       maker: '例：ブリヂストン',

@@ -1,0 +1,1 @@
+export { PoliceCardScreen as default } from '@/screens/bikes/PoliceCardScreen';

@@ -1,0 +1,1 @@
+export { AddBikeScreen as default } from '@/screens/bikes/AddBikeScreen';
