@@ -1,7 +1,19 @@
-import type { Pdf } from '@/services/pdf';
+import type { Pdf, PdfDocument } from '@/services/pdf';
 
-export type FakePdf = Pdf;
+export type FakePdf = Pdf & {
+  sharedDocuments: PdfDocument[];
+  /** While true, `share` rejects. */
+  isFailing: boolean;
+};
 
 export function createFakePdf(): FakePdf {
-  return {};
+  const pdf: FakePdf = {
+    sharedDocuments: [],
+    isFailing: false,
+    async share(document) {
+      if (pdf.isFailing) throw new Error(`Failed to render ${document.fileName}`);
+      pdf.sharedDocuments.push(document);
+    },
+  };
+  return pdf;
 }

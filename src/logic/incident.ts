@@ -1,12 +1,15 @@
 import { xor } from 'es-toolkit/array';
 import { z } from 'zod';
 
-import { bikeSchema } from './bike';
-import { calendarDateSchema, createId, idSchema, timestampSchema } from './record';
+import { bikeDetailsSchema } from './bike';
+import { photoNameSchema } from './photo';
+import { createId, idSchema, timestampSchema } from './record';
 import { DAY_MS, HOUR_MS, toTimestamp, toWallClock } from './time';
 
-/** A wall-clock date and time. `time` is stored as typed, so it may be incomplete. */
-const localDateTimeSchema = z.object({ date: calendarDateSchema.nullable(), time: z.string() });
+export const LOCK_STATUSES = ['locked', 'unlocked', 'unknown'] as const;
+
+/** A wall-clock time as YYYY-MM-DDTHH:mm, which no time zone shifts. */
+const localDateTimeSchema = z.iso.datetime({ local: true, precision: -1 }).regex(/\d$/);
 
 const positionSchema = z.object({
   lat: z.number().min(-90).max(90),
@@ -16,17 +19,7 @@ const positionSchema = z.object({
 });
 
 /** A copy of a bike's details, which outlives the bike. */
-export const bikeSnapshotSchema = bikeSchema.pick({
-  id: true,
-  nickname: true,
-  maker: true,
-  model: true,
-  colour: true,
-  frameNo: true,
-  antiTheftRegNo: true,
-  purchaseDate: true,
-  insurance: true,
-});
+export const bikeSnapshotSchema = bikeDetailsSchema.extend({ id: idSchema });
 
 const witnessSchema = z.object({ id: idSchema, name: z.string(), phone: z.string() });
 
@@ -40,12 +33,12 @@ const commonSchema = z.object({
   policeStation: z.string(),
   reportNo: z.string(),
   notes: z.string(),
-  photoNames: z.array(z.string()),
+  photoNames: z.array(photoNameSchema),
 });
 
 const accidentSchema = commonSchema.extend({
   kind: z.literal('accident'),
-  occurredAt: localDateTimeSchema,
+  occurredAt: localDateTimeSchema.nullable(),
   position: positionSchema.nullable(),
   otherParty: z.object({
     name: z.string(),
@@ -59,9 +52,9 @@ const accidentSchema = commonSchema.extend({
 
 const theftSchema = commonSchema.extend({
   kind: z.literal('theft'),
-  parkedAt: localDateTimeSchema,
-  discoveredAt: localDateTimeSchema,
-  lockStatus: z.enum(['locked', 'unlocked', 'unknown']).nullable(),
+  parkedAt: localDateTimeSchema.nullable(),
+  discoveredAt: localDateTimeSchema.nullable(),
+  lockStatus: z.enum(LOCK_STATUSES).nullable(),
 });
 
 export const incidentSchema = z.discriminatedUnion('kind', [accidentSchema, theftSchema]);
@@ -70,8 +63,6 @@ export type Incident = z.infer<typeof incidentSchema>;
 export type IncidentKind = Incident['kind'];
 export type Accident = z.infer<typeof accidentSchema>;
 export type Theft = z.infer<typeof theftSchema>;
-export type BikeSnapshot = z.infer<typeof bikeSnapshotSchema>;
-export type LocalDateTime = z.infer<typeof localDateTimeSchema>;
 export type Position = z.infer<typeof positionSchema>;
 export type Witness = z.infer<typeof witnessSchema>;
 
@@ -83,8 +74,9 @@ export function createIncident(
   nowMs: number,
   utcOffsetMinutes: number,
 ): Incident {
-  const wallClock = toWallClock(nowMs, utcOffsetMinutes).toISOString();
-  const now = { date: wallClock.slice(0, 10), time: wallClock.slice(11, 16) };
+  const now = toWallClock(nowMs, utcOffsetMinutes)
+    .toISOString()
+    .slice(0, 'YYYY-MM-DDTHH:mm'.length);
   const commonFields = {
     id: createId(),
     createdAt: toTimestamp(nowMs),
@@ -99,8 +91,7 @@ export function createIncident(
   };
 
   if (kind === 'theft') {
-    const parkedAt = { date: null, time: '' };
-    return { ...commonFields, kind, parkedAt, discoveredAt: now, lockStatus: null };
+    return { ...commonFields, kind, parkedAt: null, discoveredAt: now, lockStatus: null };
   }
   const otherParty = { name: '', phone: '', address: '', numberPlate: '', insurer: '' };
   return { ...commonFields, kind, occurredAt: now, position: null, otherParty, witnesses: [] };
@@ -110,6 +101,10 @@ export function createIncident(
 export function isIncidentOngoing(incident: Incident, nowMs: number): boolean {
   const ageMs = nowMs - Date.parse(incident.createdAt);
   return !incident.closed && ageMs < ONGOING_DURATION_MS[incident.kind];
+}
+
+export function isDiscoveryBeforeParking({ parkedAt, discoveredAt }: Theft): boolean {
+  return parkedAt !== null && discoveredAt !== null && discoveredAt < parkedAt;
 }
 
 export function toggleStep(stepsDone: readonly number[], stepId: number): number[] {

@@ -1,4 +1,4 @@
-import { unionBy } from 'es-toolkit/array';
+import { unionBy, without } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -40,16 +40,18 @@ export type IncidentStore = StoreApi<IncidentState> & {
   update<T extends Incident>(incident: T, changes: Partial<T>): void;
   /** Records the current position. Without a fix, the recorded position is unchanged. */
   locate(accident: Accident): Promise<void>;
+  /** Removes the photo `name`, and deletes its file once the change is written. */
+  removePhoto(incident: Incident, name: string): Promise<void>;
   /** Copies edits of `bikes` into the snapshots of open incidents. */
   syncBikes(bikes: readonly Bike[]): void;
   /** Writes every unsaved incident. */
   flush(): Promise<void>;
-  /** Resolves as `RunWrite` does. */
-  remove(id: string): Promise<boolean>;
+  /** Removes `incident` and its photos. Resolves as `RunWrite` does. */
+  remove(incident: Incident): Promise<boolean>;
 };
 
 export function createIncidentStore({ services, database, runWrite }: StoreContext): IncidentStore {
-  const { clock, location } = services;
+  const { clock, location, photos } = services;
   const storage = createIncidentStorage(database);
   const store = createStore<IncidentState>(() => ({
     records: [],
@@ -95,6 +97,11 @@ export function createIncidentStore({ services, database, runWrite }: StoreConte
     if (latest) void save({ ...latest, ...changes });
   }
 
+  async function deletePhotoFiles(names: readonly string[]): Promise<void> {
+    // A file that cannot be deleted now is an orphan, which the next launch removes.
+    await photos.remove(names).catch(() => {});
+  }
+
   async function locate(accident: Accident): Promise<void> {
     store.setState({ isLocating: true });
     const fix = await location.getCurrentFix();
@@ -130,6 +137,11 @@ export function createIncidentStore({ services, database, runWrite }: StoreConte
     },
     update,
     locate,
+    async removePhoto(incident, name) {
+      update(incident, { photoNames: without(incident.photoNames, name) });
+      await flush();
+      if (!unsavedIncidents.has(incident.id)) await deletePhotoFiles([name]);
+    },
     syncBikes(bikes) {
       for (const incident of store.getState().records) {
         const bike = bikes.find(({ id }) => id === incident.bike?.id);
@@ -139,7 +151,7 @@ export function createIncidentStore({ services, database, runWrite }: StoreConte
       }
     },
     flush,
-    remove: (id) =>
+    remove: ({ id, photoNames }) =>
       runWrite(async () => {
         await storage.remove(id);
         unsavedIncidents.delete(id);
@@ -147,6 +159,7 @@ export function createIncidentStore({ services, database, runWrite }: StoreConte
           records: records.filter((record) => record.id !== id),
           hasWriteFailed: hasWriteFailed && unsavedIncidents.size > 0,
         }));
+        await deletePhotoFiles(photoNames);
       }),
   };
 }

@@ -1,0 +1,1 @@
+export { IncidentPoliceCardScreen as default } from '@/screens/incidents/IncidentPoliceCardScreen';

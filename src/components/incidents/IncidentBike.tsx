@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { BikeChooser } from '@/components/bikes/BikeChooser';
+import { PoliceCard } from '@/components/bikes/PoliceCard';
+import { Button } from '@/components/common/Button';
+import { Note } from '@/components/common/Note';
+import { Section } from '@/components/common/Section';
+import { useStores } from '@/hooks/appContext';
+import { useIncidentBike } from '@/hooks/useIncidentBike';
+import type { Bike } from '@/logic/bike';
+import { bikeSnapshotSchema, type Incident } from '@/logic/incident';
+
+type Props = { incident: Incident; isCompact?: boolean };
+
+/** The police card of the incident's bike, or the question of which bike it was. */
+export function IncidentBike({ incident, isCompact = false }: Props): ReactElement {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const bikes = useStore(stores.bikes, (state) => state.records);
+  const isBikeDeleted = useIncidentBike(incident) === undefined;
+  const [isChanging, setIsChanging] = useState(false);
+
+  function chooseBike(bike: Bike | null): void {
+    stores.incidents.update(incident, { bike: bike && bikeSnapshotSchema.parse(bike) });
+    setIsChanging(false);
+  }
+
+  if (!incident.bike && bikes.length === 0) {
+    return <Note icon="bicycle" text={t('incidents.bike.none')} />;
+  }
+
+  if (!incident.bike || isChanging) {
+    return (
+      <Section title={t(`incidents.bike.question.${incident.kind}`)}>
+        <BikeChooser bikes={bikes} onChoose={chooseBike} />
+        {isChanging && (
+          <>
+            <Button
+              variant="soft"
+              label={t('incidents.bike.other')}
+              onPress={() => chooseBike(null)}
+            />
+            <Button
+              variant="text"
+              label={t('common.cancel')}
+              onPress={() => setIsChanging(false)}
+            />
+          </>
+        )}
+      </Section>
+    );
+  }
+
+  return (
+    <>
+      <PoliceCard bike={incident.bike} isCompact={isCompact} />
+      {isBikeDeleted && <Note text={t('incidents.bike.deleted')} />}
+      {isCompact && !isBikeDeleted && (
+        <Button
+          variant="text"
+          label={t('incidents.bike.change')}
+          onPress={() => setIsChanging(true)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Note } from '@/components/common/Note';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { Section } from '@/components/common/Section';
+import { AccidentFields } from '@/components/incidents/details/AccidentFields';
+import { DetailField } from '@/components/incidents/details/DetailField';
+import { TheftFields } from '@/components/incidents/details/TheftFields';
+import { UnsavedBanner } from '@/components/incidents/UnsavedBanner';
+import { PhotoField } from '@/components/photos/PhotoField';
+import { useStores } from '@/hooks/appContext';
+import { navigateBack } from '@/hooks/navigation';
+import { useRouteIncident } from '@/hooks/useRouteIncident';
+import { NotFoundScreen } from '@/screens/app/NotFoundScreen';
+
+const MAX_NOTES_LENGTH = 5000;
+const MAX_PHOTO_COUNT = 12;
+
+export function IncidentDetailsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { incidents } = useStores();
+  const incident = useRouteIncident();
+  if (!incident) return <NotFoundScreen />;
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('incidents.record.details')} />}
+      footer={
+        <>
+          <UnsavedBanner />
+          <Button label={t('incidents.details.done')} onPress={navigateBack} />
+        </>
+      }
+    >
+      <Note icon="save-outline" text={t('incidents.details.autosave')} />
+      {incident.kind === 'accident' ? (
+        <AccidentFields accident={incident} />
+      ) : (
+        <TheftFields theft={incident} />
+      )}
+      <Section title={t('incidents.sections.police')}>
+        <DetailField
+          label={t('incidents.fields.reportNo')}
+          value={incident.reportNo}
+          onChangeText={(reportNo) => incidents.update(incident, { reportNo })}
+        />
+        <DetailField
+          label={t('incidents.fields.policeStation')}
+          value={incident.policeStation}
+          onChangeText={(policeStation) => incidents.update(incident, { policeStation })}
+        />
+      </Section>
+      <Section title={t('incidents.details.photosAndNotes')}>
+        <PhotoField
+          fieldId={`incident/${incident.id}`}
+          label={t('incidents.sections.photos')}
+          names={incident.photoNames}
+          maxCount={MAX_PHOTO_COUNT}
+          onBeforePick={incidents.flush}
+          onAdd={(names) =>
+            incidents.update(incident, { photoNames: [...incident.photoNames, ...names] })
+          }
+          onRemove={(name) => void incidents.removePhoto(incident, name)}
+        />
+        <DetailField
+          multiline
+          label={t('incidents.sections.notes')}
+          hint={t(`incidents.details.notesHint.${incident.kind}`)}
+          maxLength={MAX_NOTES_LENGTH}
+          value={incident.notes}
+          onChangeText={(notes) => incidents.update(incident, { notes })}
+        />
+      </Section>
+    </Screen>
+  );
+}

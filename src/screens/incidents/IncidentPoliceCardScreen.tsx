@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/common/IconButton';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { IncidentBike } from '@/components/incidents/IncidentBike';
+import { StatementCard } from '@/components/incidents/StatementCard';
+import { StolenBikePhotos } from '@/components/incidents/StolenBikePhotos';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { useRouteIncident } from '@/hooks/useRouteIncident';
+import { NotFoundScreen } from '@/screens/app/NotFoundScreen';
+
+export function IncidentPoliceCardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const incident = useRouteIncident();
+  useKeepAwake('incidentPoliceCard');
+  if (!incident) return <NotFoundScreen />;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('incidents.policeCard.title')}>
+          <IconButton
+            icon="create-outline"
+            accessibilityLabel={t('incidents.policeCard.editDetails')}
+            onPress={() => router.navigate(`/incidents/${incident.id}/details`)}
+          />
+        </ScreenHeader>
+      }
+    >
+      <StatementCard incident={incident} />
+      <IncidentBike incident={incident} />
+      {incident.kind === 'theft' && <StolenBikePhotos theft={incident} />}
+    </Screen>
+  );
+}
