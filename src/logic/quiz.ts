@@ -4,10 +4,10 @@ import { idSchema, timestampSchema } from './record';
 
 export const ROUND_QUESTION_COUNT = 10;
 
-/** A practice round repeats past mistakes and does not count toward the best score. */
-export const quizModeSchema = z.enum(['scored', 'practice']);
+/** A practice round, of past mistakes or of one topic, does not count toward the best score. */
+const quizModeSchema = z.enum(['scored', 'practice']);
 
-export const quizAnswerSchema = z.object({ questionId: idSchema, isCorrect: z.boolean() });
+const quizAnswerSchema = z.object({ questionId: idSchema, isCorrect: z.boolean() });
 
 /** A completed round. The best score, topic progress and past mistakes all derive from these. */
 export const quizResultSchema = z.object({
@@ -19,7 +19,6 @@ export const quizResultSchema = z.object({
 });
 
 export type QuizMode = z.infer<typeof quizModeSchema>;
-export type QuizAnswer = z.infer<typeof quizAnswerSchema>;
 export type QuizResult = z.infer<typeof quizResultSchema>;
 
 /** Orders results oldest first. */
@@ -27,12 +26,8 @@ export function compareQuizResults(first: QuizResult, second: QuizResult): numbe
   return Date.parse(first.date) - Date.parse(second.date);
 }
 
-export function getScoredResults(results: readonly QuizResult[]): QuizResult[] {
-  return results.filter(({ mode }) => mode === 'scored');
-}
-
 /** Returns null until a scored round is complete. */
 export function getBestScore(results: readonly QuizResult[]): number | null {
-  const scores = getScoredResults(results).map(({ score }) => score);
+  const scores = results.filter(({ mode }) => mode === 'scored').map(({ score }) => score);
   return scores.length > 0 ? Math.max(...scores) : null;
 }

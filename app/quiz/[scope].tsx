@@ -1,0 +1,1 @@
+export { QuizRoundScreen as default } from '@/screens/quiz/QuizRoundScreen';

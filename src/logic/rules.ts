@@ -1,0 +1,52 @@
+import { toHiragana } from 'wanakana';
+
+import type { LocalizedText } from './language';
+
+type RuleEntry = {
+  id: string;
+  title: LocalizedText;
+  /** Readings and synonyms in both languages. They are searched but never shown. */
+  keywords: string;
+};
+
+export type Rule = RuleEntry & { detail: LocalizedText };
+
+export type BlueTicket = RuleEntry & {
+  /** The name of the offence in the Enforcement Order. */
+  officialName: string;
+  amountYen: number;
+  /** The upper end of the range, for an amount that depends on the circumstances. */
+  maxAmountYen?: number;
+  source: LocalizedText;
+};
+
+export type CriminalOffence = Rule & {
+  maxPrisonYears: number;
+  maxFineYen: number;
+  source: LocalizedText;
+};
+
+type SearchableEntry = RuleEntry & Partial<Rule & BlueTicket>;
+
+/** Folds width, case and kana, and drops digit separators and currency symbols. */
+function normalizeText(text: string): string {
+  const folded = text.normalize('NFKC').toLowerCase().replace(/[,¥]/g, '');
+  return toHiragana(folded, { passRomaji: true, convertLongVowelMark: false });
+}
+
+function getSearchText(entry: SearchableEntry): string {
+  const { title, detail, officialName, amountYen, maxAmountYen, keywords } = entry;
+  const amounts = [amountYen, maxAmountYen].filter(Boolean).map((amount) => `${amount}円 yen`);
+  return normalizeText(
+    [title.ja, title.en, detail?.ja, detail?.en, officialName, keywords, ...amounts].join(' '),
+  );
+}
+
+/** Returns the `entries` that contain every word of `query`, in either language. */
+export function searchRules<T extends SearchableEntry>(entries: readonly T[], query: string): T[] {
+  const words = normalizeText(query).split(/\s+/);
+  return entries.filter((entry) => {
+    const searchText = getSearchText(entry);
+    return words.every((word) => searchText.includes(word));
+  });
+}
