@@ -116,7 +116,7 @@ export function addFix(recording: Recording, reportedFix: Fix, clockMs: number):
     return { ...recording, timeline, isLastFixAccurate };
 
   const segment = advanceSegment(recording.segment, fix, recording.refSpeedKmh);
-  const point = getDuePoint(segment);
+  const point = getDuePoint(recording.segment, segment);
   const closedEvent = segment.overspeed.openEvent ? null : recording.segment.overspeed.openEvent;
   return {
     ...recording,

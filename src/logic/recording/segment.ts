@@ -79,16 +79,20 @@ function createPoint(segment: Segment, fix: AccurateFix): TrackPoint {
   };
 }
 
-/** Returns the track point that is due after `segment` processed its latest fix, if any. */
-export function getDuePoint(segment: Segment): TrackPoint | null {
+/** Returns the track point that is due now that a fix has advanced `previous` to `segment`. */
+export function getDuePoint(previous: Segment, segment: Segment): TrackPoint | null {
   const { odometer, lastPoint } = segment;
-  if (!odometer) return null;
+  if (!odometer || !previous.odometer) return null;
+  if (!lastPoint) {
+    // A first position is often wrong, so it starts the track only once a second fix confirms it.
+    return odometer.lastStep === 'accepted'
+      ? createPoint(segment, previous.odometer.lastAcceptedFix)
+      : null;
+  }
   const fix = odometer.lastAcceptedFix;
-  // A first position is often wrong, so the track starts only once a second fix confirms it.
-  const isDue = lastPoint
-    ? fix.timestampMs - lastPoint.timestampMs >= TRACK_INTERVAL_MS
-    : odometer.lastStep === 'accepted';
-  return isDue ? createPoint(segment, fix) : null;
+  return fix.timestampMs - lastPoint.timestampMs >= TRACK_INTERVAL_MS
+    ? createPoint(segment, fix)
+    : null;
 }
 
 /** Returns the point that completes the track if `segment` ends now, if it needs one. */

@@ -8,6 +8,7 @@ import {
 } from '@/storage/activeRideStorage';
 
 import type { RideHistoryStore } from '../rideHistoryStore';
+import { createSerialQueue } from '../serialQueue';
 import type { StoreContext } from '../storeContext';
 
 type RideCompletionState = {
@@ -22,6 +23,7 @@ export type RideCompletionStore = StoreApi<RideCompletionState> & {
   /** Saves the ride that an earlier process left unfinished, if any. */
   load(): Promise<void>;
   saveRide(checkpoint: Checkpoint): Promise<string | null>;
+  retrySave(): Promise<string | null>;
   dismissInterruption(): Promise<boolean>;
 };
 
@@ -36,6 +38,8 @@ export function createRideCompletionStore(
     unsavedRide: null,
     interruptedRideId: null,
   }));
+
+  const enqueueRetry = createSerialQueue();
 
   async function setInterruptedRideId(rideId: string | null): Promise<void> {
     await (rideId ? interruptionStorage.save(rideId) : interruptionStorage.remove());
@@ -79,6 +83,11 @@ export function createRideCompletionStore(
       await services.location.stopTracking();
     },
     saveRide,
+    retrySave: () =>
+      enqueueRetry(async () => {
+        const { unsavedRide } = store.getState();
+        return unsavedRide && saveRide(unsavedRide);
+      }),
     dismissInterruption: () => runWrite(() => setInterruptedRideId(null)),
   };
 }

@@ -53,6 +53,10 @@ const IDLE_STATE: RecorderState = {
   startFailure: null,
 };
 
+export function isRideActive({ status }: RecorderState): boolean {
+  return status === 'recording' || status === 'paused';
+}
+
 export function createRideRecorder(
   context: StoreContext,
   dependencies: Dependencies,
