@@ -1,4 +1,3 @@
-import { createDeviceClock } from '@/device/clock';
 import { createDeviceLifecycle } from '@/device/lifecycle';
 import { createDeviceLocale } from '@/device/locale';
 import type { Services } from '@/services';
@@ -8,6 +7,7 @@ import { createFakeLocation } from '../fakes/location';
 import { createPreviewAudio } from './audio';
 import { createPreviewBackupFiles } from './backupFiles';
 import { createPreviewClipboard } from './clipboard';
+import { createPreviewClock, type PreviewClock } from './clock';
 import { createPreviewConfig } from './config';
 import { createPreviewDatePicker } from './datePicker';
 import { createPreviewKeyValueStore } from './keyValueStore';
@@ -19,14 +19,15 @@ import { createPreviewShopMap } from './shopMap';
 import { createPreviewShopRegistry } from './shopRegistry';
 import { createPreviewVideo } from './video';
 
-type RealServiceName = 'clock' | 'lifecycle' | 'locale';
+type RealServiceName = 'lifecycle' | 'locale';
 
-export type PreviewServices = Omit<FakeServices, RealServiceName> & Pick<Services, RealServiceName>;
+export type PreviewServices = Omit<FakeServices, RealServiceName | 'clock'> &
+  Pick<Services, RealServiceName> & { clock: PreviewClock };
 
 /** Returns stand-ins that a person can operate, and real adapters where those work everywhere. */
 export function createPreviewServices(): PreviewServices {
   const config = createPreviewConfig();
-  const clock = createDeviceClock();
+  const clock = createPreviewClock();
   return {
     ...createFakeServices(),
     config,

@@ -14,7 +14,7 @@ type LinkActions = {
 /** Returns actions that leave the app. Each tells the rider when it fails, and never rejects. */
 export function useLinks(): LinkActions {
   const { links, network } = useServices();
-  const { dialogs } = useStores();
+  const { alarm, dialogs } = useStores();
   const { t } = useTranslation();
 
   function showLinkFailure(url: string): Promise<void> {
@@ -26,6 +26,8 @@ export function useLinks(): LinkActions {
 
   return {
     dial(phoneNumber) {
+      // The siren would drown out the call.
+      void alarm.stop();
       const dialString = phoneNumber.replace(/[^\d+#*]/g, '');
       // An unescaped "#" would start the URL's fragment.
       return links.openUrl(`tel:${dialString.replaceAll('#', '%23')}`).catch(() =>

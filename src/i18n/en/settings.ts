@@ -1,1 +1,31 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  sections: {
+    riding: 'Riding',
+    warning: 'Overspeed warning',
+    language: 'Language',
+    data: 'Your data',
+    about: 'About',
+  },
+  weight: 'Body weight',
+  weightHint: 'Used only to estimate calories.',
+  outOfRange: 'Enter a number from {{min}} to {{max}}.',
+  sound: 'Sound',
+  vibration: 'Vibration',
+  testWarning: 'Test the warning',
+  alarmUnaffected: 'The alarm always sounds and vibrates, whatever you choose here.',
+  warningOff: 'With both off, you won’t notice a warning while your phone is in a pocket.',
+  soundFailed: {
+    title: 'The sound didn’t play',
+    message: 'A call or another app may be using the speaker. Try again in a moment.',
+  },
+  systemLanguage: 'Automatic',
+  deleteRides: {
+    action: 'Delete all rides',
+    title_one: 'Delete your only ride?',
+    title_other: 'Delete all {{count}} rides?',
+    message: 'Routes and totals go too. This can’t be undone.',
+    cancel: 'Keep my rides',
+  },
+  aboutApp: 'About Chirin',
+};

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { TabBar } from '@/components/app/TabBar';
+import { RidingOverlay } from '@/components/ride/RidingOverlay';
 import { useStores } from '@/hooks/appContext';
 import { TabBarContext } from '@/hooks/tabBarContext';
 
@@ -13,7 +14,13 @@ export function TabsLayout(): ReactElement {
 
   return (
     <TabBarContext value>
-      <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          route.name === 'index' ? children : <RidingOverlay>{children}</RidingOverlay>
+        }
+      >
         <Tabs.Screen name="index" />
       </Tabs>
     </TabBarContext>

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { Screen } from '@/components/common/Screen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { useStores } from '@/hooks/appContext';
+import { isRideActive } from '@/stores/ride/rideRecorder';
+
+import { RideHomeScreen } from './RideHomeScreen';
+import { RideInProgressScreen } from './RideInProgressScreen';
 
 export function RideScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<ScreenHeader isTab title={t('common.tabs.ride')} />}>{null}</Screen>;
+  const isActive = useStore(useStores().rideRecorder, isRideActive);
+  return isActive ? <RideInProgressScreen /> : <RideHomeScreen />;
 }
