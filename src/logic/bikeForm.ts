@@ -63,8 +63,8 @@ export function findNewBikeDraft(
   return drafts.find((draft) => !bikes.some((bike) => bike.id === draft.id));
 }
 
-/** Hyphens, dashes, the minus sign, and the long-vowel mark that a Japanese keyboard types. */
-const DASH_PATTERN = /[\u2010-\u2015\u2212]|ー(?=[\dA-Z])/g;
+/** Dashes, and the long-vowel mark that a Japanese keyboard types for one, unless it follows kana. */
+const DASH_PATTERN = /[\u2010-\u2015\u2212]|(?<![ぁ-ヺ])ー/g;
 
 function normalizeSpaces(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
@@ -75,7 +75,7 @@ function normalizeIdentifier(text: string): string {
 }
 
 function normalizeFrameNo(text: string): string {
-  return normalizeIdentifier(text).replace(/[ ー-]/g, '');
+  return normalizeIdentifier(text).replace(/[ -]/g, '');
 }
 
 function createTextSchema(field: BikeTextFieldName, normalizeText = normalizeSpaces): z.ZodString {
