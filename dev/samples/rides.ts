@@ -2,6 +2,8 @@ import { noop } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
 
 import type { AppDependencies } from '@/hooks/appContext';
+import { computeAverageKmh, computeKcal } from '@/logic/recording/calories';
+import { KMH_PER_MPS } from '@/logic/recording/odometer';
 import {
   type InterruptReason,
   MAX_RIDE_COUNT,
@@ -66,8 +68,7 @@ function findOverspeedEvents(track: readonly TrackPoint[]): OverspeedEvent[] {
 export function createSampleRide({ index, startMs, durationSec }: SampleOptions): SampleRide {
   const hasPause = index % PAUSE_CYCLE_LENGTH === 1;
   const track = createStreetTrack({ seed: index, startMs, durationSec, hasPause });
-  const distanceM = sumBy(track, ({ speedKmh }) => (speedKmh / 3.6) * POINT_INTERVAL_SEC);
-  const avgKmh = (distanceM / durationSec) * 3.6;
+  const distanceM = sumBy(track, ({ speedKmh }) => (speedKmh / KMH_PER_MPS) * POINT_INTERVAL_SEC);
   const interruptReason = INTERRUPT_REASONS[index % INTERRUPT_CYCLE_LENGTH] ?? 'none';
   const ride: Ride = {
     id: ID_PREFIX + index,
@@ -76,9 +77,9 @@ export function createSampleRide({ index, startMs, durationSec }: SampleOptions)
     utcOffsetMinutes: TOKYO_OFFSET_MINUTES,
     durationSec,
     distanceM,
-    avgKmh,
+    avgKmh: computeAverageKmh(distanceM, durationSec),
     maxKmh: Math.max(...track.map(({ speedKmh }) => speedKmh)),
-    kcal: ((avgKmh < 16 ? 4 : 6) * weightKg * durationSec) / 3600,
+    kcal: computeKcal(distanceM, durationSec, weightKg),
     refSpeedKmh,
     overspeedSec:
       track.filter(({ speedKmh }) => speedKmh > refSpeedKmh).length * POINT_INTERVAL_SEC,

@@ -1,3 +1,4 @@
+import { KMH_PER_MPS } from '@/logic/recording/odometer';
 import type { TrackPoint } from '@/logic/ride';
 import { MINUTE_MS, SECOND_MS } from '@/logic/time';
 
@@ -85,7 +86,7 @@ export function createStreetTrack({
       track.push(point);
     }
     const speedKmh = 0.4 * point.speedKmh + 0.6 * targetKmh;
-    const stepM = (speedKmh / 3.6) * POINT_INTERVAL_SEC;
+    const stepM = (speedKmh / KMH_PER_MPS) * POINT_INTERVAL_SEC;
     point = {
       lat: point.lat + (stepM * Math.cos(headingRad)) / METRES_PER_DEGREE_LAT,
       lon: point.lon + (stepM * Math.sin(headingRad)) / METRES_PER_DEGREE_LON,

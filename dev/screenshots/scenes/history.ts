@@ -9,7 +9,7 @@ const CITY_RIDE = createSampleRide({ index: 0, startMs: START_MS, durationSec: 1
 const INTERRUPTED_RIDE = createSampleRide({ index: 3, startMs: START_MS, durationSec: 845 });
 const TEN_HOUR_RIDE = createSampleRide({ index: 1, startMs: START_MS, durationSec: 36_000 });
 
-async function openHistory(
+export async function openHistory(
   { page, open, waitForText, t }: PreviewPage,
   rideCount: number,
 ): Promise<void> {
@@ -18,7 +18,7 @@ async function openHistory(
   await waitForText(t('history.totals.week.current'));
 }
 
-async function swipeLastRide({ page }: PreviewPage): Promise<void> {
+export async function swipeLastRide({ page }: PreviewPage): Promise<void> {
   const row = page.getByRole('button', { name: /^[^,]+, [\d.]+ km, / }).last();
   await row.hover();
   const { x = 0, y = 0 } = (await row.boundingBox()) ?? {};

@@ -67,15 +67,14 @@ export function PeriodTotalsCard({ rides }: Props): ReactElement {
             isDisabled={!hasEarlierRide}
             onPress={() => setOffset(offset - 1)}
           />
-          <AppText
-            role="heading"
-            aria-live="polite"
-            variant="heading"
-            isCentered
-            style={styles.title}
-          >
-            {formatTitle()}
-          </AppText>
+          <View aria-live="polite" style={styles.title}>
+            <AppText role="heading" variant="heading" isCentered>
+              {formatTitle()}
+            </AppText>
+            <AppText variant="label" tone="secondary" isCentered>
+              {t('history.totals.rideCount', { count: totals.rideCount })}
+            </AppText>
+          </View>
           <IconButton
             icon="chevron-forward"
             variant="accent"
@@ -85,11 +84,11 @@ export function PeriodTotalsCard({ rides }: Props): ReactElement {
           />
         </View>
         <StatRow
+          isCentered
           stats={[
             { value: formatKm(totals.distanceM), label: t('history.stats.km') },
             { value: formatDuration(totals.durationSec), label: t('history.stats.time') },
             { value: totals.kcal.toFixed(0), label: t('history.stats.kcal') },
-            { value: String(totals.rideCount), label: t('history.stats.rides') },
           ]}
         />
         <DistanceChart unit={unit} days={totals.days} />

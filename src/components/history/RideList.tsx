@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
@@ -31,9 +31,28 @@ export function RideList({ rides, children }: Props): ReactElement {
   const { formatCalendarDate } = useDateFormat();
   const { deleteRide } = useRideActions();
   const months = useMemo(() => groupRidesByMonth(rides), [rides]);
+  const listRef = useRef<SwipeListView<Ride>>(null);
+  // Releasing a mouse after a swipe also counts as a press, which must not open the ride.
+  const swipingRideId = useRef<string | null>(null);
+
+  function endSwipe(): void {
+    swipingRideId.current = null;
+  }
+
+  function openRide(ride: Ride): void {
+    if (swipingRideId.current === ride.id) return;
+    listRef.current?.closeAllOpenRows();
+    router.push(`/rides/${ride.id}`);
+  }
+
+  function requestDeletion(ride: Ride): void {
+    listRef.current?.closeAllOpenRows();
+    void deleteRide(ride);
+  }
 
   return (
     <SwipeListView<Ride>
+      ref={listRef}
       useSectionList
       sections={months.map((month) => ({ ...month, key: month.firstDay, data: month.rides }))}
       keyExtractor={(ride: Ride) => ride.id}
@@ -56,18 +75,17 @@ export function RideList({ rides, children }: Props): ReactElement {
       renderItem={({ item: ride }) => (
         <RideRow
           ride={ride}
-          onPress={() => router.push(`/rides/${ride.id}`)}
-          onDelete={() => deleteRide(ride)}
+          onPress={() => openRide(ride)}
+          onDelete={() => requestDeletion(ride)}
         />
       )}
-      renderHiddenItem={({ item: ride }, rowsById) => (
-        <SwipeDeleteButton
-          onPress={() => {
-            rowsById[ride.id]?.closeRow();
-            void deleteRide(ride);
-          }}
-        />
+      renderHiddenItem={({ item: ride }) => (
+        <SwipeDeleteButton onPress={() => requestDeletion(ride)} />
       )}
+      swipeGestureBegan={(rideId) => void (swipingRideId.current = rideId)}
+      onRowDidOpen={endSwipe}
+      onRowDidClose={endSwipe}
+      closeOnRowPress={false}
       disableRightSwipe
       rightOpenValue={-(SWIPE_BUTTON_WIDTH + spacing.sm)}
       directionalDistanceChangeThreshold={SWIPE_THRESHOLD}

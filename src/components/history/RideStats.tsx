@@ -12,46 +12,48 @@ type Props = { ride: Ride };
 
 export function RideStats({ ride }: Props): ReactElement {
   const { t } = useTranslation();
-  const rows = [
-    [
-      { value: formatKm(ride.distanceM), label: t('history.stats.km') },
-      { value: formatDuration(ride.durationSec), label: t('history.stats.time') },
-      { value: ride.kcal.toFixed(0), label: t('history.stats.kcal') },
-    ],
-    [
-      { value: ride.avgKmh.toFixed(1), label: t('history.stats.average') },
-      { value: ride.maxKmh.toFixed(1), label: t('history.stats.maximum') },
-      {
-        value: `${computeWithinReferencePercent(ride)}%`,
-        label: t('history.stats.withinReference'),
-      },
-    ],
-  ];
+  const withinReference = `${computeWithinReferencePercent(ride)}%`;
+  const { primary, secondary } = styles;
 
   return (
     <View style={styles.grid}>
-      {rows.map((stats, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
-          {stats.map(({ value, label }, columnIndex) => (
-            <Stat
-              key={label}
-              value={value}
-              label={label}
-              style={columnIndex === 1 ? styles.wideStat : styles.stat}
-              valueStyle={rowIndex > 0 && styles.secondaryValue}
-            />
-          ))}
-        </View>
-      ))}
+      <View style={styles.column}>
+        <Stat value={formatKm(ride.distanceM)} label={t('history.stats.km')} valueStyle={primary} />
+        <Stat
+          value={ride.avgKmh.toFixed(1)}
+          label={t('history.stats.average')}
+          valueStyle={secondary}
+        />
+      </View>
+      <View style={[styles.column, styles.durationColumn]}>
+        <Stat
+          value={formatDuration(ride.durationSec)}
+          label={t('history.stats.time')}
+          valueStyle={primary}
+        />
+        <Stat
+          value={ride.maxKmh.toFixed(1)}
+          label={t('history.stats.maximum')}
+          valueStyle={secondary}
+        />
+      </View>
+      <View style={styles.column}>
+        <Stat value={ride.kcal.toFixed(0)} label={t('history.stats.kcal')} valueStyle={primary} />
+        <Stat
+          value={withinReference}
+          label={t('history.stats.withinReference')}
+          valueStyle={secondary}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: spacing.md, paddingVertical: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  stat: { flex: 1 },
-  // The middle column holds the duration, which is the longest figure.
-  wideStat: { flex: 1.25 },
-  secondaryValue: { fontSize: 20, lineHeight: 26 },
+  grid: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xs },
+  column: { minWidth: 72, flexGrow: 1, flexShrink: 1, gap: spacing.md },
+  // The duration is the longest figure, so the other columns wrap their labels first.
+  durationColumn: { flexShrink: 0, maxWidth: '42%' },
+  primary: { fontSize: 24, lineHeight: 30 },
+  secondary: { fontSize: 20, lineHeight: 26 },
 });

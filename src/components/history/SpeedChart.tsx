@@ -28,7 +28,10 @@ export function SpeedChart({ ride, track }: Props): ReactElement | null {
   if (!geometry) return null;
 
   const { linePath, areaPath, referenceY, axisMax, eventPeaks } = geometry;
-  const total = formatDuration(ride.durationSec);
+  const overspeedTime = {
+    minutes: Math.floor(ride.overspeedSec / 60),
+    seconds: ride.overspeedSec % 60,
+  };
   const description = t('history.speed.description', {
     average: ride.avgKmh.toFixed(1),
     maximum: ride.maxKmh.toFixed(1),
@@ -90,7 +93,7 @@ export function SpeedChart({ ride, track }: Props): ReactElement | null {
       </View>
       <AppText variant="caption">
         {ride.overspeedSec > 0
-          ? t('history.speed.above', { duration: formatDuration(ride.overspeedSec), total })
+          ? t('history.speed.above', overspeedTime)
           : t('history.speed.within')}
       </AppText>
     </Card>

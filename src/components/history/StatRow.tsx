@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Stat } from '@/components/common/Stat';
 import { spacing } from '@/theme/tokens';
 
-type Props = { stats: readonly { value: string; label: string }[] };
+type Props = { stats: readonly { value: string; label: string }[]; isCentered?: boolean };
 
 /** Compact figures across a card. Each is as wide as its text, and they wrap when they must. */
-export function StatRow({ stats }: Props): ReactElement {
+export function StatRow({ stats, isCentered }: Props): ReactElement {
   return (
     <View style={styles.row}>
       {stats.map(({ value, label }) => (
@@ -15,6 +15,7 @@ export function StatRow({ stats }: Props): ReactElement {
           key={label}
           value={value}
           label={label}
+          isCentered={isCentered}
           style={styles.stat}
           valueStyle={styles.value}
         />
@@ -26,5 +27,5 @@ export function StatRow({ stats }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   stat: { flexGrow: 1 },
-  value: { fontSize: 22, lineHeight: 28 },
+  value: { fontSize: 20, lineHeight: 26 },
 });

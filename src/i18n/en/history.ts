@@ -10,7 +10,6 @@ export const history = {
     time: 'Time',
     kcal: 'kcal',
     warnings: 'Warnings',
-    rides: 'Rides',
     average: 'Average km/h',
     maximum: 'Maximum km/h',
     withinReference: 'Within reference',
@@ -35,6 +34,8 @@ export const history = {
   },
   totals: {
     period: 'Totals by',
+    rideCount_one: '{{count}} ride',
+    rideCount_other: '{{count}} rides',
     range: '{{firstDay}} – {{lastDay}}',
     week: { name: 'Week', current: 'This week', previous: 'Previous week', next: 'Next week' },
     month: { name: 'Month', current: 'This month', previous: 'Previous month', next: 'Next month' },
@@ -81,7 +82,7 @@ export const history = {
     title: 'Speed',
     reference: 'Reference {{kmh}} km/h',
     description: 'Chart of speed: average {{average}} km/h, maximum {{maximum}} km/h',
-    above: 'Above the reference speed for {{duration}} of {{total}}.',
+    above: 'Above the reference speed for {{minutes}} min {{seconds}} s.',
     within: 'Within the reference speed all the way.',
   },
   events: {

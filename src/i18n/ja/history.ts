@@ -12,7 +12,6 @@ export const history: Translation<typeof english> = {
     time: '時間',
     kcal: 'kcal',
     warnings: '警告',
-    rides: '回数',
     average: '平均 km/h',
     maximum: '最高 km/h',
     withinReference: '基準速度内',
@@ -24,7 +23,7 @@ export const history: Translation<typeof english> = {
     description: '{{title}}、{{km}} km、{{duration}}、{{kcal}} kcal、{{warnings}}',
   },
   cap: {
-    nearTitle: '履歴は{{rideCount}}件です（上限{{maxCount}}件）',
+    nearTitle: '履歴 {{rideCount}} / {{maxCount}}件',
     nearMessage: '{{maxCount}}件を超えると、古い記録から順に削除されます。',
     fullTitle: '履歴が上限の{{maxCount}}件です',
     fullMessage: '次の走行を保存すると、{{date}}の記録（{{km}} km）が削除されます。',
@@ -37,6 +36,7 @@ export const history: Translation<typeof english> = {
   },
   totals: {
     period: '集計期間',
+    rideCount_other: '走行{{count}}回',
     range: '{{firstDay}}〜{{lastDay}}',
     week: { name: '週', current: '今週', previous: '前の週', next: '次の週' },
     month: { name: '月', current: '今月', previous: '前の月', next: '次の月' },
@@ -48,7 +48,7 @@ export const history: Translation<typeof english> = {
     title: 'この記録を削除しますか？',
     message: '{{date}}の記録（{{km}} km）とルートを削除します。元には戻せません。',
     done: '記録を削除しました',
-    hint: '記録は、左にスワイプするか、開いて削除できます。',
+    hint: '左にスワイプすると削除できます。',
   },
   summary: {
     title: '{{weekday}}の走行',
@@ -56,10 +56,10 @@ export const history: Translation<typeof english> = {
     delete: 'この記録を削除',
     interruptedTitle: '記録が中断されました',
     interruptReasons: {
-      none: '記録が途中で止まりました。{{time}}までのデータを保存しています。',
-      heat: '端末が高温になりました。{{time}}までのデータを保存しています。',
-      background: '走行中にアプリが終了しました。{{time}}までのデータを保存しています。',
-      gps: '位置情報を取得できなくなりました。{{time}}までのデータを保存しています。',
+      none: '記録が途中で止まりました。{{time}}までは保存済みです。',
+      heat: '端末が高温になりました。{{time}}までは保存済みです。',
+      background: '走行中にアプリが終了しました。{{time}}までは保存済みです。',
+      gps: '位置情報を取得できなくなりました。{{time}}までは保存済みです。',
     },
   },
   route: {
@@ -79,21 +79,21 @@ export const history: Translation<typeof english> = {
     },
     failed: {
       title: 'ルートを読み込めませんでした',
-      message: 'データは消えていません。もう一度お試しください。',
+      message: 'データは消えていません。',
     },
   },
   speed: {
     title: '速度',
     reference: '基準速度 {{kmh}} km/h',
     description: '速度のグラフ：平均 {{average}} km/h、最高 {{maximum}} km/h',
-    above: '{{total}}のうち{{duration}}、基準速度を超えました。',
+    above: '基準速度を超えた時間：{{minutes}}分{{seconds}}秒',
     within: '最後まで基準速度内で走りました。',
   },
   events: {
     title: '速度超過（{{eventCount}}回）',
     details: '{{time}}・最高 {{kmh}} km/h',
     suspect: 'GPS不安定・誤検知の可能性',
-    none: '速度の警告はありませんでした',
+    none: '速度の警告なし',
     showAll: '{{eventCount}}件すべて表示',
   },
   share: {
