@@ -74,7 +74,7 @@ export const CHECK_ITEMS: Record<BikePart, CheckItem> = {
       {
         text: {
           en: 'The wheel nuts or quick-release levers are tight.',
-          ja: '車軸のナットやクイックリリースがしっかり締まっている',
+          ja: '車軸のナットやクイックリリースに、ゆるみがない',
         },
       },
     ],
@@ -200,7 +200,7 @@ export const CHECK_ITEMS: Record<BikePart, CheckItem> = {
       {
         text: {
           en: 'There are reflectors at the rear and on the sides.',
-          ja: '後ろと側面に反射材がついている',
+          ja: '後ろと側面に反射材がある',
         },
       },
       {

@@ -157,6 +157,8 @@ export function findOpenFaults(
   allChecks: readonly CheckSession[],
 ): CheckResult[] {
   const faults = filterByStatus(check.results, 'repair');
+  if (faults.length === 0) return faults;
+
   const laterChecks = allChecks.filter(
     (other) => other.date > check.date && (!check.bike || other.bike?.id === check.bike.id),
   );

@@ -54,13 +54,16 @@ export function AnswerButtons({ selectedStatus, onAnswer }: Props): ReactElement
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '40%',
     minHeight: touchTarget.regular + spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radius.pill,
     borderWidth: 2,
   },

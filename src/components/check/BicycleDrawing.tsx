@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
@@ -8,7 +8,7 @@ import { bicyclePalettes, type Highlight, sceneryColors } from '@/theme/bicycleC
 import { radius } from '@/theme/tokens';
 
 import { BicycleScenery } from './BicycleScenery';
-import { BICYCLE_SHAPES, PART_MARKERS, VIEW_BOX } from './bicycleShapes';
+import { BICYCLE_SHAPES, PART_MARKERS, type Shape, VIEW_BOX } from './bicycleShapes';
 
 export type PartHighlights = Partial<Record<BikePart, Highlight>>;
 
@@ -20,6 +20,15 @@ type Props = {
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 };
+
+type ShapeProps = { shape: Shape; color: string };
+
+// Memoised because each keystroke in a note renders the drawing again.
+const ShapePath = memo(function ShapePath({ shape, color }: ShapeProps): ReactElement {
+  const { path, width, opacity } = shape;
+  if (!width) return <Path d={path} fill={color} opacity={opacity} />;
+  return <Path d={path} fill="none" stroke={color} strokeWidth={width} opacity={opacity} />;
+});
 
 export function BicycleDrawing({
   highlights,
@@ -61,15 +70,8 @@ export function BicycleDrawing({
             </G>
           ))}
           <G strokeLinecap="round" strokeLinejoin="round">
-            {BICYCLE_SHAPES.map(({ part, shade, path, width, opacity }, index) => (
-              <Path
-                key={index}
-                d={path}
-                fill={width ? 'none' : getColors(part)[shade]}
-                stroke={width ? getColors(part)[shade] : 'none'}
-                strokeWidth={width}
-                opacity={opacity}
-              />
+            {BICYCLE_SHAPES.map((shape, index) => (
+              <ShapePath key={index} shape={shape} color={getColors(shape.part)[shape.shade]} />
             ))}
           </G>
         </Svg>

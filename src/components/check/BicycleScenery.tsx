@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { sceneryColors } from '@/theme/bicycleColors';
 
 /** The evening town behind the bicycle and the leek in its basket, in the bicycle's view box. */
-export function BicycleScenery(): ReactElement {
+export const BicycleScenery = memo(function BicycleScenery(): ReactElement {
   return (
     <G strokeLinecap="round" strokeLinejoin="round">
       <Path
@@ -30,4 +30,4 @@ export function BicycleScenery(): ReactElement {
       <Path d="M310 26l4-22M310 26l15-17" stroke={sceneryColors.leekLeaf} strokeWidth={5} />
     </G>
   );
-}
+});

@@ -44,7 +44,8 @@ function createWheelShapes(hub: Point): Shape[] {
   });
   return [
     { part: 'wheels', shade: 'main', width: 0.7, path: spokes.join('') },
-    { part: 'wheels', shade: 'light', width: 3, path: createCirclePath(hub, 49.5) },
+    { part: 'wheels', shade: 'main', width: 4, path: createCirclePath(hub, 49) },
+    { part: 'wheels', shade: 'light', width: 1.5, path: createCirclePath(hub, 50) },
     { part: 'wheels', shade: 'main', path: createCirclePath(hub, 7) },
     { part: 'tyres', shade: 'dark', width: 7, path: createCirclePath(hub, 54.5) },
     { part: 'tyres', shade: 'main', width: 1.5, path: createCirclePath(hub, 53) },
@@ -140,12 +141,16 @@ export const BICYCLE_SHAPES: readonly Shape[] = [
   { part: 'reflectors', shade: 'light', width: 2.2, path: 'M19.5 125.5l4.5-9' },
 ];
 
-/** Rings around the parts that are too small to find by colour alone. */
+/** Rings around the parts that are too small or thin to find by colour alone. */
 export const PART_MARKERS: Partial<Record<BikePart, (Point & { radius: number })[]>> = {
   brakes: [
     { x: 220, y: 28, radius: 23 },
     { x: 270, y: 96, radius: 20 },
     { ...REAR_HUB, radius: 25 },
+  ],
+  wheels: [
+    { ...REAR_HUB, radius: 48 },
+    { ...FRONT_HUB, radius: 48 },
   ],
   handlebar: [{ x: 227, y: 31, radius: 36 }],
   saddle: [{ x: 131, y: 55, radius: 36 }],

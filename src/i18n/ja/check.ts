@@ -32,7 +32,7 @@ export const check: Translation<typeof english> = {
     noteLimit: 'メモは{{maxLength}}文字まで入力できます。',
   },
   repair: {
-    title: '自転車店で見てもらいましょう',
+    title: 'お店で修理しましょう',
     message: '要修理：{{parts}}',
     unsafeTitle: 'お店まで乗らないでください',
     unsafeMessage:
@@ -50,10 +50,10 @@ export const check: Translation<typeof english> = {
     okCount: '{{itemCount}}項目中{{okCount}}項目OK',
     allOk: 'すべてOK',
     verdict: {
-      repair_other: '修理が必要な項目が{{count}}件。気づけてよかった！',
-      repaired: 'この点検で見つかった不具合は、修理済みだよ。',
-      partial_other: '見たところは問題なし。未点検は{{count}}項目だよ。',
-      ok: 'すべてOK！今日も安全運転でね。',
+      repair_other: '要修理が{{count}}件。\n気づけてよかった！',
+      repaired: '見つかった不具合は\n修理済みだよ。',
+      partial_other: 'ここまで問題なし。\n未点検は{{count}}項目だよ。',
+      ok: 'すべてOK！\n安全運転でね。',
     },
     delete: 'この点検を削除',
     deleteTitle: 'この点検を削除しますか？',
@@ -62,7 +62,7 @@ export const check: Translation<typeof english> = {
   history: {
     title: '点検の記録',
     emptyTitle: '点検の記録はまだありません',
-    emptyMessage: '点検して保存すると、日付と結果がここに残ります。',
+    emptyMessage: '保存した点検が、ここに並びます。',
     emptyAction: '点検リストへ',
   },
   advice: {

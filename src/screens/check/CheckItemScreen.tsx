@@ -108,6 +108,8 @@ function CheckItemForm({ result, results }: Props): ReactElement {
       <CheckPointList points={CHECK_ITEMS[part].points} />
       <Field
         multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         label={t('check.item.note')}
         placeholder={t('check.item.notePlaceholder')}
         hint={isNoteFull ? t('check.item.noteLimit', { maxLength: MAX_NOTE_LENGTH }) : undefined}
