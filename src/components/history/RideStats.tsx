@@ -51,7 +51,7 @@ export function RideStats({ ride }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xs },
-  column: { minWidth: 72, flexGrow: 1, flexShrink: 1, gap: spacing.md },
+  column: { minWidth: 76, flexGrow: 1, flexShrink: 1, gap: spacing.md },
   // The duration is the longest figure, so the other columns wrap their labels first.
   durationColumn: { flexShrink: 0, maxWidth: '42%' },
   primary: { fontSize: 24, lineHeight: 30 },
