@@ -1,1 +1,25 @@
-export const insurance = {};
+export const insurance = {
+  title: 'Insurance',
+  introduction: 'Most prefectures require cyclists to be insured. Here’s what you need to know.',
+  videoLength: '{{seconds}} seconds · Captions, no sound',
+  shortRead: 'A one-minute read',
+  offline: {
+    title: 'You’re offline',
+    message: 'You can still open a video and read its transcript.',
+  },
+  savePolicy: { title: 'Already insured?', subtitle: 'Keep your policy details in My Bike' },
+  disclaimer:
+    'General information as of {{date}}, not advice on any policy. Check your policy’s terms and your local rules.',
+  apply: 'Apply for cyclist insurance',
+  findShop: 'Find a TS mark shop',
+  tsMarkPage: 'Official TS mark page',
+  loading: 'Loading the video…',
+  failed: { title: 'Needs a connection', message: 'Try again, or read the transcript below.' },
+  ended: { title: 'Thanks for watching', message: 'Every point is written out below.' },
+  alarmOn: { title: 'The alarm is on', message: 'The video will play once you stop it.' },
+  watchAgain: 'Watch again',
+  next: 'Next: {{title}}',
+  transcript: 'Transcript',
+  keyPoints: 'Key points',
+  sources: 'Sources: {{sources}}',
+};

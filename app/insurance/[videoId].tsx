@@ -1,0 +1,1 @@
+export { InsuranceVideoScreen as default } from '@/screens/insurance/InsuranceVideoScreen';

@@ -1,5 +1,0 @@
-import type { Video } from '@/services/video';
-
-export function createDeviceVideo(): Video {
-  return {};
-}
