@@ -25,7 +25,7 @@ export function citeLaw(law: keyof typeof LAWS, ...articles: string[]): Localize
   const { ja, en } = LAWS[law];
   return {
     ja: `${ja} ${articles.map(toJapaneseArticle).join('・')}`,
-    en: `${en}, ${articles.length > 1 ? 'Articles' : 'Article'} ${articles.join(', ')}`,
+    en: `${en}, ${articles.length > 1 ? 'Articles' : 'Article'}\u00a0${articles.join(', ')}`,
   };
 }
 
@@ -58,7 +58,7 @@ export const SOURCES = {
   sagaPolice: { ja: '佐賀県警察', en: 'Saga Prefectural Police' },
   // https://www.police.pref.saitama.lg.jp/f0010/kotsu/jitennshatennkienn.html
   saitamaPolice: { ja: '埼玉県警察', en: 'Saitama Prefectural Police' },
-  // https://www.pref.okayama.jp/page/904174.html
+  // https://www-pref-okayama-jp.cache.yimg.jp/page/904174.html (cached copy)
   okayamaPrefecture: { ja: '岡山県', en: 'Okayama Prefecture' },
   // https://www.city.higashiyamato.lg.jp/kurashi/dorokotsu/1002129/1002148/1011191.html
   higashiyamatoCity: { ja: '東大和市', en: 'Higashiyamato City' },

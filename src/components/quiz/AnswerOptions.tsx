@@ -76,7 +76,7 @@ function AnswerOption({ label, state, isTrue, onPress }: OptionProps): ReactElem
 
   if (state === 'open') {
     return (
-      <Touchable testID="quiz-option" aria-label={label} onPress={() => onPress()} style={style}>
+      <Touchable aria-label={label} onPress={() => onPress()} style={style}>
         {content}
       </Touchable>
     );

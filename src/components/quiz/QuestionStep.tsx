@@ -65,11 +65,13 @@ export function QuestionStep({ round, question, onAnswer, onNext }: Props): Reac
         />
       }
       footer={
-        <Button
-          label={t(isRoundComplete(round) ? 'quiz.round.seeResult' : 'quiz.round.next')}
-          isDisabled={selectedIndex === null}
-          onPress={onNext}
-        />
+        selectedIndex !== null && (
+          <Button
+            label={t(isRoundComplete(round) ? 'quiz.round.seeResult' : 'quiz.round.next')}
+
+            onPress={onNext}
+          />
+        )
       }
     >
       <ScrollView
@@ -115,7 +117,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   feedback: { marginTop: 'auto' },
 });

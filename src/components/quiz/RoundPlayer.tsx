@@ -40,7 +40,7 @@ export function RoundPlayer({ scope }: Props): ReactElement {
 
   if (round.questions.length === 0) return <NoMistakes />;
   return (
-    <DoubleTapGuard stepKey={`${round.id}/${round.questionIndex}`}>
+    <DoubleTapGuard stepKey={`${round.id}/${round.questionIndex}/${round.selectedIndexes.length}`}>
       {question ? (
         <QuestionStep
           round={round}

@@ -13,7 +13,7 @@ export const conduct = defineQuestions('conduct', [
       ja: '走行中は、速度に関係なく手に持っての通話は禁止です。反則金は12,000円です。',
       en: 'A hand-held call is an offence at any speed. The ticket is ¥12,000.',
     },
-    sources: [citeLaw('trafficAct', '71')],
+    sources: [citeLaw('trafficAct', '71'), SOURCES.ticketTable],
   },
   {
     id: 'mounted-phone',
@@ -48,13 +48,13 @@ export const conduct = defineQuestions('conduct', [
   {
     id: 'umbrella',
     text: {
-      ja: '傘差し運転は一般に都道府県の規則で禁止され、青切符の対象になる。',
-      en: 'Prefectures generally ban riding with an umbrella in your hand, and it can get you a ticket.',
+      ja: '傘を差しながら走ると、青切符の対象になることがある。',
+      en: 'Riding with an open umbrella in your hand can get you a blue ticket.',
     },
     isTrue: true,
     explanation: {
-      ja: '反則金は5,000円です。周りの音が聞こえない状態でのイヤホン使用も、一般に同じ扱いです。雨の日はレインウェアを着ましょう。',
-      en: 'The ticket is ¥5,000, as it generally is for earphones that shut out the sounds around you. Wear a raincoat instead.',
+      ja: '傘差し運転や、周りの音が聞こえないイヤホンの使用は、一般に都道府県の規則で禁止されています。反則金は5,000円です。',
+      en: 'Prefectural rules generally ban umbrellas, and earphones that shut out the sounds around you. The ticket is ¥5,000.',
     },
     sources: [citeLaw('trafficAct', '71'), SOURCES.ticketTable],
   },
@@ -66,10 +66,10 @@ export const conduct = defineQuestions('conduct', [
     },
     isTrue: false,
     explanation: {
-      ja: '量にかかわらず、飲んだら乗ってはいけません。酒気帯び運転は、3年以下の拘禁刑または50万円以下の罰金です。',
-      en: 'Riding after any alcohol is prohibited. Over the limit, you face up to 3 years in prison or a fine of up to ¥500,000.',
+      ja: '量にかかわらず、飲んだら乗ってはいけません。基準値以上の酒気帯び運転は、3年以下の拘禁刑または50万円以下の罰金です。',
+      en: 'Riding after any alcohol is prohibited. At or over the limit, you face up to 3 years in prison or a fine of up to ¥500,000.',
     },
-    sources: [citeLaw('trafficAct', '65')],
+    sources: [citeLaw('trafficAct', '65', '117-2-2')],
   },
   {
     id: 'lending-to-drinker',
@@ -79,10 +79,10 @@ export const conduct = defineQuestions('conduct', [
     },
     isTrue: true,
     explanation: {
-      ja: 'その友人が飲酒運転をすると、貸した人にも運転した人と同じ重さの罰則があります。',
+      ja: 'その友人が酒気帯び運転をすると、貸した人にも運転した人と同じ重さの罰則があります。',
       en: 'If your friend then rides over the limit, you face the same maximum penalty as they do.',
     },
-    sources: [citeLaw('trafficAct', '65')],
+    sources: [citeLaw('trafficAct', '65', '117-2-2')],
   },
   {
     id: 'serving-a-rider',
@@ -138,7 +138,7 @@ export const conduct = defineQuestions('conduct', [
       ja: '座席ではない荷台に人を乗せることは、距離に関係なく禁止です。二人乗りの反則金は3,000円です。',
       en: 'A rack is not a seat, however short the trip. Riding two-up is a ¥3,000 ticket.',
     },
-    sources: [citeLaw('trafficAct', '55', '57')],
+    sources: [citeLaw('trafficAct', '55', '57'), SOURCES.ticketTable],
   },
   {
     id: 'age-to-carry-a-child',
@@ -206,6 +206,6 @@ export const conduct = defineQuestions('conduct', [
       ja: '横に並んで走る「並進」は、「並進可」の標識がある道を除いて禁止です。反則金は3,000円です。',
       en: 'Riding side by side is prohibited unless a sign allows it. The ticket is ¥3,000.',
     },
-    sources: [citeLaw('trafficAct', '19')],
+    sources: [citeLaw('trafficAct', '19'), SOURCES.ticketTable],
   },
 ]);

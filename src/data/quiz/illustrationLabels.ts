@@ -65,7 +65,7 @@ export const ILLUSTRATION_LABELS: Record<IllustrationId, LocalizedText> = {
   },
   pedestrianBicycleSignal: {
     ja: '赤が点灯した人の形の信号機。横に「歩行者・自転車専用」の表示板。',
-    en: 'A signal showing a red standing figure, beside a plate that reads 歩行者・自転車専用 (pedestrians and bicycles only).',
+    en: 'A signal showing a red standing figure, beside a plate that reads 歩行者・自転車専用.',
   },
   armLevelSignal: {
     ja: '後ろから見た自転車の運転者。右腕を水平に伸ばしている。',
@@ -85,7 +85,7 @@ export const ILLUSTRATION_LABELS: Record<IllustrationId, LocalizedText> = {
   },
   bicycleLane: {
     ja: '道路を上から見た図。車道の左端が青く塗られ、「自転車専用」と書かれている。',
-    en: 'A road from above. A strip along its left edge is painted blue and marked 自転車専用 (bicycles only).',
+    en: 'A road from above. A strip along its left edge is painted blue and marked 自転車専用.',
   },
   passingCar: {
     ja: '狭い道を上から見た図。自転車の右後ろから車が近づいている。',

@@ -1,4 +1,4 @@
-import { citeLaw } from '../legalSources';
+import { citeLaw, SOURCES } from '../legalSources';
 import { defineQuestions } from './defineQuestions';
 
 export const junctions = defineQuestions('junctions', [
@@ -21,12 +21,12 @@ export const junctions = defineQuestions('junctions', [
     illustration: 'twoStageRightTurn',
     text: {
       ja: '信号のない小さな交差点でも、矢印のように右折する。',
-      en: 'Even at a small junction with no lights, you turn right along this arrow.',
+      en: 'Even at a small junction with no traffic lights, you turn right along this arrow.',
     },
     isTrue: true,
     explanation: {
       ja: '交差点の大きさや信号の有無にかかわらず、左端に寄り、交差点の端に沿って徐行しながら右折します。',
-      en: 'Whatever the size of the junction, with or without lights, keep left and slowly follow its outer edge.',
+      en: 'Whatever the size of the junction, with or without traffic lights, keep left and slowly follow its outer edge.',
     },
     sources: [citeLaw('trafficAct', '34')],
   },
@@ -70,12 +70,12 @@ export const junctions = defineQuestions('junctions', [
     illustration: 'pedestrianBicycleSignal',
     text: {
       ja: 'この表示のある信号には、車道を走っている自転車も従う。',
-      en: 'You must obey this signal even when you are riding on the road.',
+      en: 'The plate reads “pedestrians and bicycles only”. You obey this signal even when riding on the road.',
     },
     isTrue: true,
     explanation: {
       ja: '「歩行者・自転車専用」の表示がある信号は、車道を走る自転車にも適用されます。',
-      en: 'The plate means “pedestrians and bicycles only”. A signal that carries it governs bicycles on the road too.',
+      en: 'A signal with this plate governs bicycles wherever they are, on the road too.',
     },
     sources: [citeLaw('trafficOrder', '2')],
   },
@@ -131,7 +131,7 @@ export const junctions = defineQuestions('junctions', [
     illustration: 'carFromLeft',
     text: {
       ja: '信号も標識もない、同じ道幅の交差点です。この車が優先である。',
-      en: 'These roads are equally wide, with no lights or signs. The car has priority.',
+      en: 'These roads are equally wide, with no traffic lights or signs. The car has priority.',
     },
     isTrue: true,
     explanation: {
@@ -145,7 +145,7 @@ export const junctions = defineQuestions('junctions', [
     illustration: 'widerRoad',
     text: {
       ja: '信号も標識もないこの交差点では、自転車が優先である。',
-      en: 'At this junction with no lights or signs, the bicycle has priority.',
+      en: 'At this junction with no traffic lights or signs, the bicycle has priority.',
     },
     isTrue: false,
     explanation: {
@@ -158,7 +158,7 @@ export const junctions = defineQuestions('junctions', [
     id: 'blind-junction',
     text: {
       ja: '信号がなく左右の見通しが悪い交差点では、優先道路を除いて徐行する。',
-      en: 'At a blind junction with no lights, you must go slowly unless you are on the priority road.',
+      en: 'At a blind junction with no traffic lights, you must go slowly unless you are on the priority road.',
     },
     isTrue: true,
     explanation: {
@@ -178,7 +178,7 @@ export const junctions = defineQuestions('junctions', [
       ja: '警報が鳴り始めたら、踏切に入ってはいけません。反則金は7,000円です。',
       en: 'Once the alarm sounds, stay out of the crossing. Entering it is a ¥7,000 ticket.',
     },
-    sources: [citeLaw('trafficAct', '33')],
+    sources: [citeLaw('trafficAct', '33'), SOURCES.ticketTable],
   },
   {
     id: 'right-turn-hand-signal',

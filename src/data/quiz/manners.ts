@@ -50,7 +50,7 @@ export const manners = defineQuestions('manners', [
     illustration: 'waitingPedestrian',
     text: {
       ja: '信号のない横断歩道を、この人が渡ろうとしています。どうする？',
-      en: 'This person is about to use a crossing with no lights. What do you do?',
+      en: 'This person is about to use a crossing with no traffic lights. What do you do?',
     },
     answer: { ja: '手前で止まって道を譲る', en: 'Stop and let them cross' },
     distractors: [
@@ -68,7 +68,7 @@ export const manners = defineQuestions('manners', [
     illustration: 'carAtCrossing',
     text: {
       ja: '信号のない横断歩道の手前で車が止まっています。徐行すれば、止まらずに横を通ってよい。',
-      en: 'A car has halted at a crossing with no lights. You may pass it without stopping if you go slowly.',
+      en: 'A car has halted at a crossing with no traffic lights. You may pass it without stopping if you go slowly.',
     },
     isTrue: false,
     explanation: {

@@ -155,7 +155,7 @@ export const roads = defineQuestions('roads', [
     illustration: 'bicycleLane',
     text: {
       ja: 'この表示がある道路では、自転車は青い部分を走らなければならない。',
-      en: 'On a road marked like this, you must ride in the blue part.',
+      en: 'The marking reads “bicycles only”. You must use the blue lane rather than the one beside it.',
     },
     isTrue: true,
     explanation: {
@@ -188,9 +188,9 @@ export const roads = defineQuestions('roads', [
       ja: '車道で前の自転車を追い越すときは、どちら側を通る？',
       en: 'On the road, which side do you use to overtake another bicycle?',
     },
-    answer: { ja: '右側', en: 'Its right' },
+    answer: { ja: '右側', en: 'The right' },
     distractors: [
-      { ja: '左側', en: 'Its left' },
+      { ja: '左側', en: 'The left' },
       { ja: 'どちらでもよい', en: 'Either side' },
     ],
     explanation: {

@@ -18,7 +18,7 @@ export const signs = defineQuestions('signs', [
       ja: '停止線の直前で、線がなければ交差点の直前で止まります。減速だけでは違反で、反則金は5,000円です。',
       en: 'Stop just before the line, or before the junction if there is no line. Only slowing down is a ¥5,000 ticket.',
     },
-    sources: [citeLaw('trafficAct', '43')],
+    sources: [citeLaw('trafficAct', '43'), SOURCES.ticketTable],
   },
   {
     id: 'slow-sign',

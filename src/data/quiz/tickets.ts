@@ -143,8 +143,8 @@ export const tickets = defineQuestions('tickets', [
     },
     isTrue: false,
     explanation: {
-      ja: '歩道を走っただけなら、通常は指導警告です。歩行者を危険にさらしたり、警告に従わなかったりすると青切符の対象になります。',
-      en: 'On its own it normally brings a warning. Endangering pedestrians or ignoring the warning brings a ticket.',
+      ja: '例外に当たらない歩道通行は違反ですが、それだけなら通常は指導警告です。歩行者を危険にさらしたり、警告に従わなかったりすると青切符の対象になります。',
+      en: 'Without an exception it is an offence, but on its own it normally brings a warning. Endangering pedestrians or ignoring the warning brings a ticket.',
     },
     sources: [SOURCES.torideCity],
   },
@@ -152,7 +152,7 @@ export const tickets = defineQuestions('tickets', [
     id: 'rider-course-trigger',
     text: {
       ja: '自転車運転者講習を命じられるのは、3年以内に危険行為を何回以上したとき？',
-      en: 'How many dangerous offences within three years can get you ordered on a safety course?',
+      en: 'What is the fewest dangerous offences in three years that can get you ordered on a safety course?',
     },
     answer: { ja: '2回', en: 'Two' },
     distractors: [

@@ -59,7 +59,7 @@ export const trivia = defineQuestions('trivia', [
     answer: { ja: 'ブレーキ', en: 'The brakes' },
     distractors: [
       { ja: 'ブザー', en: 'The buzzer' },
-      { ja: '部品の数', en: 'The bulb' },
+      { ja: 'ブーツ', en: 'Your boots' },
     ],
     explanation: {
       ja: 'ブレーキ、タイヤ、反射材、車体、ベルの頭の音をつなげた合言葉です。',

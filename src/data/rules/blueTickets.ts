@@ -32,12 +32,12 @@ export const BLUE_TICKETS: readonly BlueTicket[] = [
   },
   {
     id: 'speeding',
-    title: { ja: '標識の最高速度を超える', en: 'Exceeding a posted speed limit' },
+    title: { ja: '速度超過（30km/h未満）', en: 'Speeding by under 30 km/h' },
     officialName: '速度超過',
     amountYen: 6000,
     maxAmountYen: 12_000,
     source: citeLaw('trafficAct', '22'),
-    keywords: 'そくど スピード違反 speeding',
+    keywords: '最高速度 そくど スピード違反 speed limit',
   },
   {
     id: 'redLight',

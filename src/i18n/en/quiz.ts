@@ -35,7 +35,7 @@ export const quiz = {
     manners: 'Manners',
     conduct: 'Everyday risks',
     tickets: 'Blue tickets',
-    incidents: 'Accidents, cover',
+    incidents: 'Accidents and cover',
     trivia: 'Trivia',
   },
   round: {

@@ -14,8 +14,8 @@ export const quiz: Translation<typeof english> = {
     action: '挑戦する',
   },
   greeting: {
-    first: '自転車のルール、どれだけ知ってる？{{total}}問で腕だめし！',
-    again: 'おかえり！今日も{{total}}問、やってみよう。',
+    first: '自転車のルールを\n{{total}}問で腕だめし！',
+    again: 'おかえり！\n今日も挑戦しよう。',
   },
   stats: { best: 'ベストスコア', learned: '覚えた問題' },
   mistakes: {
