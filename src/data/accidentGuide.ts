@@ -11,7 +11,7 @@ export const ACCIDENT_GUIDE: readonly GuidePhase[] = [
     steps: [
       {
         id: 1,
-        title: { en: 'Stop and help anyone hurt', ja: '止まって、けが人を助ける' },
+        title: { en: 'Stop and help anyone hurt', ja: '止まってけが人を救護' },
         body: {
           en: 'Stay, whoever was at fault. If anyone is hurt, call 119 and say “Kyūkyū desu” (I need an ambulance).',
           ja: 'どちらが悪くても、その場を離れないでください。けが人がいたら119番で「救急です」と伝えます。',
@@ -44,7 +44,7 @@ export const ACCIDENT_GUIDE: readonly GuidePhase[] = [
     steps: [
       {
         id: 4,
-        title: { en: 'Exchange details', ja: '相手と連絡先を交換する' },
+        title: { en: 'Exchange details', ja: '連絡先を交換する' },
         body: {
           en: 'Get their name, address, phone number and insurer, and the number plate of any car or motorbike.',
           ja: '名前、住所、電話番号、保険会社を聞きます。車やバイクならナンバーも控えます。',
@@ -58,6 +58,7 @@ export const ACCIDENT_GUIDE: readonly GuidePhase[] = [
           en: 'Photograph the road, the signals and any damage. Ask anyone who saw it for a name and phone number.',
           ja: '道路、信号、壊れたところを撮ります。見ていた人がいれば、名前と電話番号を聞きます。',
         },
+        hasPhotoField: true,
         actions: ['openDetails'],
       },
       {

@@ -6,7 +6,7 @@ export const THEFT_GUIDE: readonly GuidePhase[] = [
     steps: [
       {
         id: 1,
-        title: { en: 'Check if the city removed it', ja: '撤去されていないか調べる' },
+        title: { en: 'Check if the city removed it', ja: '撤去でないか調べる' },
         body: {
           en: 'Cities take away bikes left in no-parking areas. Look for a notice marked 撤去 (removal) where you parked, and call the city or ward office.',
           ja: '放置自転車として撤去されたのかもしれません。とめた場所に貼り紙がないか見て、市区町村に問い合わせます。',
@@ -76,7 +76,7 @@ export const THEFT_GUIDE: readonly GuidePhase[] = [
       },
       {
         id: 8,
-        title: { en: 'If it turns up, tell the police', ja: '見つかったら警察に連絡する' },
+        title: { en: 'If it turns up, tell the police', ja: '見つかったら警察へ' },
         body: {
           en: 'Have the report withdrawn before you ride it again. If someone else has it, don’t confront them.',
           ja: '乗る前に、被害届の取り下げを申し出ます。誰かが乗っていても、自分で問い詰めないでください。',

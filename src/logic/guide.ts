@@ -8,6 +8,7 @@ export type GuideStep = {
   title: LocalizedText;
   body: LocalizedText;
   legalBasis?: LocalizedText;
+  hasPhotoField?: boolean;
   actions?: readonly StepAction[];
 };
 

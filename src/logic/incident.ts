@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { bikeDetailsSchema } from './bike';
 import { photoNameSchema } from './photo';
 import { createId, idSchema, timestampSchema } from './record';
-import { DAY_MS, HOUR_MS, toTimestamp, toWallClock } from './time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp, toWallClock } from './time';
 
 export const LOCK_STATUSES = ['locked', 'unlocked', 'unknown'] as const;
 
@@ -69,6 +69,8 @@ export type Witness = z.infer<typeof witnessSchema>;
 /** How long after its creation an open incident counts as the one in progress. */
 const ONGOING_DURATION_MS: Record<IncidentKind, number> = { accident: HOUR_MS, theft: 7 * DAY_MS };
 
+const MAX_CURRENT_POSITION_AGE_MS = 5 * MINUTE_MS;
+
 export function createIncident(
   kind: IncidentKind,
   nowMs: number,
@@ -101,6 +103,11 @@ export function createIncident(
 export function isIncidentOngoing(incident: Incident, nowMs: number): boolean {
   const ageMs = nowMs - Date.parse(incident.createdAt);
   return !incident.closed && ageMs < ONGOING_DURATION_MS[incident.kind];
+}
+
+/** Returns whether `position` is recent enough to present as where the rider is. */
+export function isPositionCurrent(position: Position, nowMs: number): boolean {
+  return nowMs - Date.parse(position.recordedAt) <= MAX_CURRENT_POSITION_AGE_MS;
 }
 
 export function isDiscoveryBeforeParking({ parkedAt, discoveredAt }: Theft): boolean {

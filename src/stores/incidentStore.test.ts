@@ -19,6 +19,20 @@ describe('resumeOrCreate', () => {
     expect(getRecords(stores)).toHaveLength(expectedCount);
   });
 
+  test.each([
+    [[], 1],
+    [[1], 0],
+  ])(
+    'with stepsDone = %j, resuming an accident requests %i fixes',
+    async (stepsDone, expectedCount) => {
+      const { services, stores } = await launchStores();
+      stores.incidents.update(stores.incidents.create('accident', []), { stepsDone });
+      const fixSpy = jest.spyOn(services.location, 'getCurrentFix');
+      stores.incidents.resumeOrCreate('accident', []);
+      expect(fixSpy).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
   test('does not resume a closed incident', async () => {
     const { stores } = await launchStores();
     const closedIncident = stores.incidents.create('theft', []);
@@ -121,14 +135,14 @@ describe('photo files', () => {
 
   test('are deleted by removePhoto', async () => {
     const { services, stores } = await launchWithPhoto();
-    await stores.incidents.removePhoto(incident, 'scene.jpg');
+    await stores.incidents.removePhoto(incident.id, 'scene.jpg');
     expect(services.photos.files.size).toBe(0);
   });
 
   test('are kept while the stored incident still references them', async () => {
     const { services, stores } = await launchWithPhoto();
     services.keyValueStore.isFull = true;
-    await stores.incidents.removePhoto(incident, 'scene.jpg');
+    await stores.incidents.removePhoto(incident.id, 'scene.jpg');
     expect(services.photos.files.size).toBe(1);
   });
 });

@@ -40,8 +40,9 @@ export type IncidentStore = StoreApi<IncidentState> & {
   update<T extends Incident>(incident: T, changes: Partial<T>): void;
   /** Records the current position. Without a fix, the recorded position is unchanged. */
   locate(accident: Accident): Promise<void>;
+  addPhotos(id: string, names: readonly string[]): void;
   /** Removes the photo `name`, and deletes its file once the change is written. */
-  removePhoto(incident: Incident, name: string): Promise<void>;
+  removePhoto(id: string, name: string): Promise<void>;
   /** Copies edits of `bikes` into the snapshots of open incidents. */
   syncBikes(bikes: readonly Bike[]): void;
   /** Writes every unsaved incident. */
@@ -59,6 +60,10 @@ export function createIncidentStore({ services, database, runWrite }: StoreConte
     isLocating: false,
   }));
   const unsavedIncidents = new Map<string, Incident>();
+
+  function findIncident(id: string): Incident | undefined {
+    return store.getState().records.find((record) => record.id === id);
+  }
 
   /** Sets the state to `records`, with unsaved versions taking precedence. */
   function setRecords(records: readonly Incident[]): void {
@@ -93,7 +98,7 @@ export function createIncidentStore({ services, database, runWrite }: StoreConte
   }
 
   function update<T extends Incident>(incident: T, changes: Partial<T>): void {
-    const latest = store.getState().records.find(({ id }) => id === incident.id);
+    const latest = findIncident(incident.id);
     if (latest) void save({ ...latest, ...changes });
   }
 
@@ -133,14 +138,24 @@ export function createIncidentStore({ services, database, runWrite }: StoreConte
       const ongoingIncident = store
         .getState()
         .records.find((record) => record.kind === kind && isIncidentOngoing(record, clock.now()));
-      return ongoingIncident ?? create(kind, bikes);
+      if (!ongoingIncident) return create(kind, bikes);
+      // With no step ticked, the rider may only have read the guide, somewhere else.
+      if (ongoingIncident.kind === 'accident' && ongoingIncident.stepsDone.length === 0) {
+        void locate(ongoingIncident);
+      }
+      return ongoingIncident;
     },
     update,
     locate,
-    async removePhoto(incident, name) {
-      update(incident, { photoNames: without(incident.photoNames, name) });
-      await flush();
-      if (!unsavedIncidents.has(incident.id)) await deletePhotoFiles([name]);
+    addPhotos(id, names) {
+      const incident = findIncident(id);
+      if (incident) update(incident, { photoNames: [...incident.photoNames, ...names] });
+    },
+    async removePhoto(id, name) {
+      const incident = findIncident(id);
+      if (!incident) return;
+      await save({ ...incident, photoNames: without(incident.photoNames, name) });
+      if (!unsavedIncidents.has(id)) await deletePhotoFiles([name]);
     },
     syncBikes(bikes) {
       for (const incident of store.getState().records) {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { HOUR_MS } from '@/logic/time';
+import { HOUR_MS, MINUTE_MS } from '@/logic/time';
 
 import { commuter, openGuide, shopper } from '../support/incidents';
 import { flushPromises, press, renderApp } from '../support/renderApp';
@@ -111,6 +111,13 @@ describe('position', () => {
     expect(services.links.appSettingsOpenCount).toBe(1);
   });
 
+  test('is marked as outdated after five minutes', async () => {
+    const { services, relaunch, getIncident } = await openGuide('accident');
+    services.clock.advance(6 * MINUTE_MS);
+    await relaunch(`/incidents/${getIncident().id}`);
+    expect(screen.getByText(/^Where you were/)).toBeVisible();
+  });
+
   test('cannot be replaced an hour after the accident', async () => {
     const { services, relaunch, getIncident } = await openGuide('accident');
     services.clock.advance(HOUR_MS);
@@ -133,6 +140,13 @@ describe('steps', () => {
     await press('See a doctor', 'checkbox');
     await press('See a doctor', 'checkbox');
     expect(screen.getByText('0 of 9')).toBeVisible();
+  });
+
+  test('the photo step takes a photo without leaving the guide', async () => {
+    const { getIncident } = await openGuide('accident');
+    await press('Details: Take photos, ask witnesses');
+    await press('Camera: Photos');
+    expect(getIncident().photoNames).toHaveLength(1);
   });
 
   test('the police step links to the police card', async () => {

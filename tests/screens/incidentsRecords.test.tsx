@@ -31,6 +31,12 @@ describe('the bike of an incident', () => {
     expect(screen.getByText('1 of 8')).toBeVisible();
   });
 
+  test('can be added from the guide', async () => {
+    await openGuide('theft');
+    await press('Add your bike');
+    expect(screen).toHavePathname('/bike/new');
+  });
+
   test('keeps its details after the bike is deleted', async () => {
     const { stores, relaunch, getIncident } = await openGuide('theft', { bikes: [commuter] });
     await act(() => stores.bikes.remove(commuter.id));

@@ -32,6 +32,20 @@ export const scenes: Scenes = {
     await app.page.getByRole('checkbox').nth(0).click();
     await app.page.getByRole('checkbox').nth(1).click();
   },
+  async accidentPhotoStep(app) {
+    await openGuide(app, 'accident');
+    for (const index of [0, 1, 2, 3]) await app.page.getByRole('checkbox').nth(index).click();
+    await app.page
+      .getByRole('checkbox')
+      .nth(4)
+      .evaluate((element) => element.scrollIntoView());
+  },
+  async accidentDetailsUnsaved(app) {
+    await openSample(app, '/incidents/sample-accident/details');
+    await app.page.evaluate(() => void (preview.services.keyValueStore.isFull = true));
+    await app.page.getByLabel(app.t('incidents.fields.phone'), { exact: true }).fill('090-12');
+    await app.page.getByLabel(app.t('incidents.fields.name'), { exact: true }).focus();
+  },
   async accidentLocating(app) {
     await app.page.evaluate(
       'preview.services.location.getCurrentFix = () => new Promise(() => {}); 0',

@@ -8,7 +8,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { useServices, useStores } from '@/hooks/appContext';
-import type { Accident } from '@/logic/incident';
+import { type Accident, isPositionCurrent } from '@/logic/incident';
 import { spacing } from '@/theme/tokens';
 
 import { PositionCard } from './PositionCard';
@@ -18,7 +18,7 @@ type Props = { accident: Accident };
 /** The coordinates to read to the operator, or what to say without them. */
 export function CurrentPosition({ accident }: Props): ReactElement {
   const { t } = useTranslation();
-  const { links } = useServices();
+  const { clock, links } = useServices();
   const { incidents, locationAccess } = useStores();
   const isLocating = useStore(incidents, (state) => state.isLocating);
   const access = useStore(locationAccess, (state) => state.access);
@@ -29,8 +29,12 @@ export function CurrentPosition({ accident }: Props): ReactElement {
   }
 
   if (accident.position) {
+    const isCurrent = isPositionCurrent(accident.position, clock.now());
     return (
-      <PositionCard title={t('incidents.position.current')} position={accident.position}>
+      <PositionCard
+        title={t(`incidents.position.${isCurrent ? 'current' : 'outdated'}`)}
+        position={accident.position}
+      >
         <IconButton
           icon="refresh"
           variant="raised"
@@ -51,18 +55,18 @@ export function CurrentPosition({ accident }: Props): ReactElement {
       <AppText variant="caption" tone="secondary">
         {t('incidents.position.landmarkHint')}
       </AppText>
-      {isAccessBlocked ? (
+      {isAccessBlocked && (
         <Button
           variant="soft"
           label={t('common.openSettings')}
           onPress={() => void links.openAppSettings()}
         />
-      ) : (
+      )}
+      {!isAccessBlocked && !isLocating && (
         <Button
           variant="soft"
           icon="locate"
           label={t('incidents.position.allow')}
-          isLoading={isLocating}
           onPress={() => void requestPosition()}
         />
       )}

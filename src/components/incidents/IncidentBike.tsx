@@ -1,10 +1,13 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { BikeChooser } from '@/components/bikes/BikeChooser';
+import { BikePhotoSections } from '@/components/bikes/BikePhotoSections';
 import { PoliceCard } from '@/components/bikes/PoliceCard';
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { Note } from '@/components/common/Note';
 import { Section } from '@/components/common/Section';
 import { useStores } from '@/hooks/appContext';
@@ -19,7 +22,7 @@ export function IncidentBike({ incident, isCompact = false }: Props): ReactEleme
   const { t } = useTranslation();
   const stores = useStores();
   const bikes = useStore(stores.bikes, (state) => state.records);
-  const isBikeDeleted = useIncidentBike(incident) === undefined;
+  const savedBike = useIncidentBike(incident);
   const [isChanging, setIsChanging] = useState(false);
 
   function chooseBike(bike: Bike | null): void {
@@ -28,7 +31,17 @@ export function IncidentBike({ incident, isCompact = false }: Props): ReactEleme
   }
 
   if (!incident.bike && bikes.length === 0) {
-    return <Note icon="bicycle" text={t('incidents.bike.none')} />;
+    return (
+      <Card>
+        <Note icon="bicycle" text={t('incidents.bike.none')} />
+        <Button
+          variant="soft"
+          icon="add"
+          label={t('bikes.add')}
+          onPress={() => router.navigate('/bike/new')}
+        />
+      </Card>
+    );
   }
 
   if (!incident.bike || isChanging) {
@@ -56,8 +69,9 @@ export function IncidentBike({ incident, isCompact = false }: Props): ReactEleme
   return (
     <>
       <PoliceCard bike={incident.bike} isCompact={isCompact} />
-      {isBikeDeleted && <Note text={t('incidents.bike.deleted')} />}
-      {isCompact && !isBikeDeleted && (
+      {!savedBike && <Note text={t('incidents.bike.deleted')} />}
+      {savedBike && !isCompact && <BikePhotoSections bike={savedBike} isBilingual />}
+      {savedBike && isCompact && (
         <Button
           variant="text"
           label={t('incidents.bike.change')}

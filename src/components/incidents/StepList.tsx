@@ -7,6 +7,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { getGuideProgress } from '@/logic/guide';
 import { type Incident, toggleStep } from '@/logic/incident';
 
+import { IncidentPhotoField } from './IncidentPhotoField';
 import { StepActions } from './StepActions';
 import { StepCard } from './StepCard';
 
@@ -42,6 +43,7 @@ export function StepList({ incident }: Props): ReactElement[] {
               setExpansionOverrides({ ...expansionOverrides, [step.id]: !isExpanded })
             }
           >
+            {step.hasPhotoField && <IncidentPhotoField incident={incident} />}
             <StepActions incident={incident} actions={step.actions ?? []} />
           </StepCard>
         );

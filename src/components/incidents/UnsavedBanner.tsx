@@ -7,8 +7,10 @@ import { Button } from '@/components/common/Button';
 import { useStores } from '@/hooks/appContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
+type Props = { isCompact?: boolean };
+
 /** Reports a failed incident write without covering the screen as a dialog would. */
-export function UnsavedBanner(): ReactElement | null {
+export function UnsavedBanner({ isCompact = false }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { incidents } = useStores();
   const hasWriteFailed = useStore(incidents, (state) => state.hasWriteFailed);
@@ -17,7 +19,7 @@ export function UnsavedBanner(): ReactElement | null {
 
   if (!hasWriteFailed) return null;
   return (
-    <Banner title={title} message={t('incidents.record.unsavedMessage')}>
+    <Banner title={title} message={isCompact ? undefined : t('incidents.record.unsavedMessage')}>
       <Button
         variant="whiteOutline"
         label={t('common.retry')}

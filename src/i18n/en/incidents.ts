@@ -13,6 +13,7 @@ export const incidents = {
   },
   position: {
     current: 'Where you are',
+    outdated: 'Where you were. Update it if you have moved.',
     recorded: 'Recorded position',
     north: 'North {{degrees}}',
     south: 'South {{degrees}}',
@@ -78,7 +79,7 @@ export const incidents = {
   },
   details: {
     autosave: 'Saved as you type. Skip anything you don’t know.',
-    done: 'Done',
+    done: 'Finish editing',
     invalidPhone: 'This doesn’t look like a full phone number. Check it with them.',
     discoveredTooEarly: 'This is before you parked. Check both dates and times.',
     lengthLimit: 'That’s the limit of {{maxLength}} characters.',
@@ -98,8 +99,8 @@ export const incidents = {
     otherParty: 'The other party',
     witnesses: 'Witnesses',
     police: 'Police report',
-    bike: 'Bicycle',
-    insurance: 'Insurance',
+    bike: 'Rider’s bicycle',
+    insurance: 'Rider’s insurance',
     notes: 'Notes',
     photos: 'Photos',
     statement: 'Statement',

@@ -8,6 +8,6 @@ export const learn = {
   recordCount_other: '{{count}} records',
   noRecords: 'Your progress and notes are kept here',
   reference: 'Good to know',
-  rules: { title: 'Rules and fines', summary: 'What the law asks, and what a ticket costs' },
+  rules: { title: 'Rules and fines', summary: 'The law, and what a ticket costs' },
   insurance: { title: 'Insurance', summary: 'Short videos, and how to apply' },
 };

@@ -4,8 +4,8 @@ import type { Translation } from '../translation';
 export const learn: Translation<typeof english> = {
   guides: {
     title: 'もしものとき',
-    accident: '緊急通報と、その後の手順',
-    theft: '撤去の確認から被害届まで',
+    accident: '緊急通報と\nその後の手順',
+    theft: '撤去の確認から\n被害届まで',
   },
   recordCount_other: '{{count}}件',
   noRecords: '進み具合とメモが残ります',

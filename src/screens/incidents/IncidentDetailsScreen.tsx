@@ -9,15 +9,14 @@ import { Section } from '@/components/common/Section';
 import { AccidentFields } from '@/components/incidents/details/AccidentFields';
 import { DetailField } from '@/components/incidents/details/DetailField';
 import { TheftFields } from '@/components/incidents/details/TheftFields';
+import { IncidentPhotoField } from '@/components/incidents/IncidentPhotoField';
 import { UnsavedBanner } from '@/components/incidents/UnsavedBanner';
-import { PhotoField } from '@/components/photos/PhotoField';
 import { useStores } from '@/hooks/appContext';
 import { navigateBack } from '@/hooks/navigation';
 import { useRouteIncident } from '@/hooks/useRouteIncident';
 import { NotFoundScreen } from '@/screens/app/NotFoundScreen';
 
 const MAX_NOTES_LENGTH = 5000;
-const MAX_PHOTO_COUNT = 12;
 
 export function IncidentDetailsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +29,7 @@ export function IncidentDetailsScreen(): ReactElement {
       header={<ScreenHeader title={t('incidents.record.details')} />}
       footer={
         <>
-          <UnsavedBanner />
+          <UnsavedBanner isCompact />
           <Button label={t('incidents.details.done')} onPress={navigateBack} />
         </>
       }
@@ -54,17 +53,7 @@ export function IncidentDetailsScreen(): ReactElement {
         />
       </Section>
       <Section title={t('incidents.details.photosAndNotes')}>
-        <PhotoField
-          fieldId={`incident/${incident.id}`}
-          label={t('incidents.sections.photos')}
-          names={incident.photoNames}
-          maxCount={MAX_PHOTO_COUNT}
-          onBeforePick={incidents.flush}
-          onAdd={(names) =>
-            incidents.update(incident, { photoNames: [...incident.photoNames, ...names] })
-          }
-          onRemove={(name) => void incidents.removePhoto(incident, name)}
-        />
+        <IncidentPhotoField incident={incident} />
         <DetailField
           multiline
           label={t('incidents.sections.notes')}

@@ -7,7 +7,6 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { IncidentBike } from '@/components/incidents/IncidentBike';
 import { StatementCard } from '@/components/incidents/StatementCard';
-import { StolenBikePhotos } from '@/components/incidents/StolenBikePhotos';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useRouteIncident } from '@/hooks/useRouteIncident';
 import { NotFoundScreen } from '@/screens/app/NotFoundScreen';
@@ -32,7 +31,6 @@ export function IncidentPoliceCardScreen(): ReactElement {
     >
       <StatementCard incident={incident} />
       <IncidentBike incident={incident} />
-      {incident.kind === 'theft' && <StolenBikePhotos theft={incident} />}
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ const STYLE_SHEET = `
   h2 { margin: 14pt 0 4pt; font-size: 12pt; break-after: avoid; }
   p { margin: 0 0 3pt; }
   [lang="en"] { margin-left: 0.3em; color: ${colors.border}; font-size: 0.85em; font-weight: normal; }
-  table { width: 100%; border-collapse: collapse; table-layout: fixed; break-inside: avoid; }
+  table { width: calc(100% - 1pt); border-collapse: collapse; table-layout: fixed; break-inside: avoid; }
   th, td { padding: 3pt 7pt; border: 0.5pt solid ${colors.placeholder}; text-align: left; vertical-align: top; }
   th { width: 38%; }
   td, .notes { white-space: pre-wrap; }
