@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm + 2,
   },
   selectedPill: { backgroundColor: colors.tabPill },
-  label: { fontSize: 12 },
+  label: { fontSize: 11.5 },
 });

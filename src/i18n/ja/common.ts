@@ -46,7 +46,7 @@ export const common: Translation<typeof english> = {
     message: '電話アプリを開けませんでした。この番号に直接おかけください。',
   },
   webPageOffline: {
-    title: 'インターネット接続が必要です',
+    title: '接続が必要です',
     message: '通信できる場所で、もう一度お試しください。',
   },
   linkFailed: {

@@ -16,7 +16,7 @@ export const ride: Translation<typeof english> = {
     undetermined:
       '速度と距離を測るため、スタート時に位置情報の許可を求めます。記録は端末内に保存されます。',
     denied: {
-      title: '位置情報が許可されていません',
+      title: '位置情報の許可が必要です',
       message: '速度を測るために必要です。設定で「アプリの使用中」を許可してください。',
     },
     approximate: {

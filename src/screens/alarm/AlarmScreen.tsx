@@ -36,11 +36,6 @@ export function AlarmScreen(): ReactElement {
   useKeepAwake('alarm');
   useAnnouncement(hasSoundFailed ? hint : null);
 
-  function callPolice(): void {
-    alarm.stop();
-    void dial(POLICE_NUMBER);
-  }
-
   return (
     <Screen
       backgroundColor={BACKGROUND_COLORS[status]}
@@ -55,7 +50,7 @@ export function AlarmScreen(): ReactElement {
             icon="call"
             label={t('alarm.call')}
             accessibilityLabel={t('alarm.callLabel')}
-            onPress={callPolice}
+            onPress={() => dial(POLICE_NUMBER)}
           />
         </>
       }

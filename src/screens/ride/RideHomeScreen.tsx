@@ -8,6 +8,7 @@ import { Note } from '@/components/common/Note';
 import { Screen } from '@/components/common/Screen';
 import { LastRideCard } from '@/components/history/LastRideCard';
 import { RideCapNotice } from '@/components/history/RideCapNotice';
+import { HomeAdvice } from '@/components/ride/HomeAdvice';
 import { HomeHeader } from '@/components/ride/HomeHeader';
 import { InterruptionNotice } from '@/components/ride/InterruptionNotice';
 import { ReferenceSpeedStepper } from '@/components/ride/ReferenceSpeedStepper';
@@ -34,6 +35,7 @@ export function RideHomeScreen(): ReactElement {
       {interruptedRide && (
         <InterruptionNotice ride={interruptedRide} isStartBlocked={isStartBlocked} />
       )}
+      {!problem && !interruptedRide && <HomeAdvice />}
       <StartButton
         isDisabled={isStartBlocked}
         isLoading={isStarting}
