@@ -1,0 +1,56 @@
+import { MAX_REPLY_BYTES, MAX_SHOP_COUNT, parseRegistryReply } from './registryReply';
+
+const RECORD = {
+  id: 's-1042',
+  name: 'Green Wheel Cycles',
+  address: '1-2-3 Chuo, Sample City',
+  phone: '03-1234-5678',
+  hours: '09:00-18:00',
+  lat: 35.6812,
+  lon: 139.7671,
+};
+
+function parseRecords(records) {
+  return parseRegistryReply(JSON.stringify(records));
+}
+
+describe('parseRegistryReply', () => {
+  it('maps a record and drops its unknown fields', () => {
+    expect(parseRecords([{ ...RECORD, fax: '03-1234-5679' }])).toEqual([RECORD]);
+  });
+
+  it('accepts a numeric ID and coordinates as text', () => {
+    const [shop] = parseRecords([{ ...RECORD, id: 7, lat: '35.6812', lon: '139.7671' }]);
+
+    expect(shop).toEqual({ ...RECORD, id: '7' });
+  });
+
+  it('maps a missing address, phone or hours to empty text', () => {
+    const [shop] = parseRecords([{ ...RECORD, address: undefined, phone: null, hours: ' ' }]);
+
+    expect(shop).toMatchObject({ address: '', phone: '', hours: '' });
+  });
+
+  it.each([
+    ['is null', null],
+    ['has a blank name', { ...RECORD, id: 'other', name: ' ' }],
+    ['has an overlong name', { ...RECORD, id: 'other', name: 'a'.repeat(101) }],
+    ['has no coordinates', { ...RECORD, id: 'other', lat: null, lon: '' }],
+    ['has swapped coordinates', { ...RECORD, id: 'other', lat: RECORD.lon, lon: RECORD.lat }],
+    ['repeats an ID', { ...RECORD, name: 'Duplicate' }],
+  ])('skips a record that %s', (_description, record) => {
+    expect(parseRecords([RECORD, record])).toEqual([RECORD]);
+  });
+
+  it.each([
+    ['an HTML page', 'malformed', '<!doctype html>'],
+    ['truncated JSON', 'malformed', JSON.stringify([RECORD]).slice(0, -5)],
+    ['an object', 'malformed', '{"error":"maintenance"}'],
+    ['only malformed records', 'malformed', '[{"id":"s-1"}]'],
+    ['an empty list', 'empty', '[]'],
+    ['too many records', 'oversized', JSON.stringify(Array(MAX_SHOP_COUNT + 1).fill({}))],
+    ['too many bytes', 'oversized', `["${'店'.repeat(MAX_REPLY_BYTES / 3)}"]`],
+  ])('rejects %s as %s', (_description, failure, body) => {
+    expect(() => parseRegistryReply(body)).toThrow(expect.objectContaining({ failure }));
+  });
+});

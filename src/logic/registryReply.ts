@@ -1,0 +1,66 @@
+import { uniqBy } from 'es-toolkit/array';
+import { attempt } from 'es-toolkit/util';
+import { z } from 'zod';
+
+import type { Shop } from './shop';
+
+export const MAX_REPLY_BYTES = 10_000_000;
+export const MAX_SHOP_COUNT = 30_000;
+
+/** In characters. The cache's chunk size relies on these limits. */
+export const MAX_FIELD_LENGTHS = { id: 64, name: 100, address: 200, phone: 32, hours: 200 };
+
+export type RegistryFailure =
+  'unreachable' | 'timeout' | 'serverError' | 'malformed' | 'empty' | 'oversized';
+
+export class RegistryError extends Error {
+  readonly failure: RegistryFailure;
+
+  constructor(failure: RegistryFailure, options?: ErrorOptions) {
+    super(`Shop registry request failed: ${failure}`, options);
+    this.failure = failure;
+  }
+}
+
+function createOptionalTextSchema(maxLength: number): z.ZodType<string> {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .nullish()
+    .transform((text) => text ?? '');
+}
+
+function createDegreesSchema(min: number, max: number): z.ZodType<number> {
+  return z.union([z.number(), z.string().transform(Number)]).pipe(z.number().min(min).max(max));
+}
+
+const recordSchema = z.object({
+  id: z
+    .union([z.string(), z.number().transform(String)])
+    .pipe(z.string().min(1).max(MAX_FIELD_LENGTHS.id)),
+  name: z.string().trim().min(1).max(MAX_FIELD_LENGTHS.name),
+  address: createOptionalTextSchema(MAX_FIELD_LENGTHS.address),
+  phone: createOptionalTextSchema(MAX_FIELD_LENGTHS.phone),
+  hours: createOptionalTextSchema(MAX_FIELD_LENGTHS.hours),
+  // Japan's extent, which rejects zeros and swapped coordinates.
+  lat: createDegreesSchema(20, 46),
+  lon: createDegreesSchema(122, 154),
+});
+
+/**
+ * Maps the registry's response `body` to shops, skipping malformed records and repeated IDs.
+ * Throws a `RegistryError` unless at least one shop results. docs/shops.md has the format.
+ */
+export function parseRegistryReply(body: string): Shop[] {
+  if (new TextEncoder().encode(body).length > MAX_REPLY_BYTES) throw new RegistryError('oversized');
+
+  const [syntaxError, records] = attempt((): unknown => JSON.parse(body));
+  if (!Array.isArray(records)) throw new RegistryError('malformed', { cause: syntaxError });
+  if (records.length === 0) throw new RegistryError('empty');
+  if (records.length > MAX_SHOP_COUNT) throw new RegistryError('oversized');
+
+  const shops = records.flatMap((record) => recordSchema.safeParse(record).data ?? []);
+  if (shops.length === 0) throw new RegistryError('malformed');
+  return uniqBy(shops, (shop) => shop.id);
+}
