@@ -1,4 +1,85 @@
 import type { shops as english } from '../en/shops';
 import type { Translation } from '../translation';
 
-export const shops: Translation<typeof english> = {};
+export const shops: Translation<typeof english> = {
+  showList: '一覧で見る',
+  showMap: '地図で見る',
+  refresh: 'お店の情報を更新',
+  loading: 'お店を読み込み中…',
+  locating: '現在地を確認中…',
+  useMyLocation: '現在地から探す',
+  placeName: '{{prefecture}}{{name}}',
+  metres: '{{distance}} m',
+  kilometres: '{{distance}} km',
+  nearest: '最寄りの安全整備店',
+  card: {
+    call: '電話',
+    callLabel: '{{name}}に電話',
+    route: '経路',
+    routeLabel: '{{name}}への経路',
+    noHours: '営業時間の登録なし',
+    noPhone: '電話番号の登録なし',
+  },
+  list: {
+    nearRider: '近くの自転車安全整備店',
+    nearPlace: '{{name}}周辺の安全整備店',
+    distanceNote: '距離は直線距離です。お出かけ前に、営業中かどうか電話でご確認ください。',
+    limitNote: '近い順に{{limit}}件を表示しています。ほかの地域は市区町村名で検索できます。',
+  },
+  mapIssues: {
+    notConfigured: { title: '地図は利用できません', message: 'このバージョンは一覧表示のみです。' },
+    offline: { title: '地図には通信が必要です', message: '保存済みのお店を表示しています。' },
+    notLoaded: { title: '地図を読み込めませんでした', message: '右上のボタンで再試行できます。' },
+  },
+  footer: {
+    accuracy: '登録情報は実際と異なる場合があります',
+    updated: '{{date}} 更新',
+    refreshing: '更新中・{{date}}時点',
+    offline: 'オフライン・{{date}}時点',
+    refreshFailed: '更新に失敗・{{date}}時点',
+  },
+  noShops: {
+    needsConnection: 'お店探しには通信が必要です',
+    nothingListed: '表示できるお店がありません',
+    loadFailed: 'お店の情報を開けません',
+    reasons: {
+      unreadableCache: '端末のデータを読み込めませんでした。',
+      unreachable: '一度読み込めば、圏外でも使えます。',
+      timeout: '時間内に応答がありませんでした。',
+      serverError: '提供元のサーバーで問題が起きています。',
+      malformed: '受け取ったデータを読み取れませんでした。',
+      oversized: '受け取ったデータが大きすぎます。',
+      empty: '現在、登録されているお店がありません。',
+      notConfigured: '登録データに接続されていません。',
+    },
+    searchMaps: 'マップで自転車店を探す',
+    openRegistry: '登録団体のサイトを見る',
+    mapsNote: 'マップのお店は安全整備店とは限りません。TSマークの取り扱いをご確認ください。',
+  },
+  noOrigin: {
+    title: 'どこで探しますか？',
+    noAccess: '位置情報がオフです。設定で許可するか、市区町村名で探してください。',
+    noFix: '現在地がわかりません。市区町村名で探すか、屋外でもう一度お試しください。',
+    search: '市区町村名で探す',
+  },
+  noAccess: {
+    title: '位置情報がオフです',
+    message: '近くのお店を探すには、設定で位置情報を許可してください。',
+  },
+  noFix: {
+    title: '現在地がわかりません',
+    message: '屋外でもう一度試すか、市区町村名で探してください。',
+  },
+  search: {
+    title: '場所を検索',
+    placeholder: '市区町村名',
+    changePlace: '場所を検索。{{place}}を表示中',
+    clear: '入力を消去',
+    hint: '漢字・かな・ローマ字で探せます。\n例：世田谷、せたがや、Setagaya',
+    lastPlace: '前回の場所',
+    resultCount_other: '{{count}}件見つかりました',
+    noResults: '見つかりませんでした',
+    noResultsHint: '駅名や地区名では探せません。\n市区町村名でお試しください。',
+    credit: '地名データ：© OpenStreetMap contributors (ODbL)、GeoNames (CC BY 4.0)',
+  },
+};

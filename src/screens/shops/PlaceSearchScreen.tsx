@@ -1,0 +1,103 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/common/AppText';
+import { EmptyState } from '@/components/common/EmptyState';
+import { IconButton } from '@/components/common/IconButton';
+import { ListGroup } from '@/components/common/ListGroup';
+import { ListRow } from '@/components/common/ListRow';
+import { Note } from '@/components/common/Note';
+import { RoundIcon } from '@/components/common/RoundIcon';
+import { Screen } from '@/components/common/Screen';
+import { PlaceRow } from '@/components/shops/PlaceRow';
+import { SearchField } from '@/components/shops/SearchField';
+import { PREFECTURES } from '@/data/municipalities';
+import { useStores } from '@/hooks/appContext';
+import { navigateBack, navigateToTab } from '@/hooks/navigation';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useSearchNearRider } from '@/hooks/useRiderLocation';
+import type { Municipality } from '@/logic/municipality';
+import { searchMunicipalities } from '@/logic/municipalitySearch';
+import { spacing } from '@/theme/tokens';
+
+export function PlaceSearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { shops } = useStores();
+  const lastPlace = useStore(shops, (state) => state.lastPlace);
+  const searchNearRider = useSearchNearRider();
+  const [query, setQuery] = useState('');
+  const places = useMemo(() => searchMunicipalities(PREFECTURES, query), [query]);
+  const hasQuery = query.trim() !== '';
+  useAnnouncement(hasQuery ? t('shops.search.resultCount', { count: places.length }) : null);
+
+  function selectPlace(place: Municipality): void {
+    void shops.selectPlace(place);
+    navigateToTab('/shops');
+  }
+
+  function selectRiderPosition(): void {
+    void searchNearRider();
+    navigateToTab('/shops');
+  }
+
+  function selectOnlyResult(): void {
+    const [place] = places;
+    if (place && places.length === 1) selectPlace(place);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <IconButton
+        icon="chevron-back"
+        accessibilityLabel={t('common.back')}
+        onPress={navigateBack}
+      />
+      <SearchField query={query} onChange={setQuery} onSubmit={selectOnlyResult} />
+    </View>
+  );
+
+  return (
+    <Screen header={header}>
+      {!hasQuery && (
+        <>
+          <ListGroup>
+            <ListRow
+              title={t('shops.useMyLocation')}
+              leading={<RoundIcon name="locate" />}
+              onPress={selectRiderPosition}
+            />
+            {lastPlace && <PlaceRow isLastPlace place={lastPlace} onSelect={selectPlace} />}
+          </ListGroup>
+          <Note text={t('shops.search.hint')} />
+        </>
+      )}
+      {places.length > 0 && (
+        <ListGroup>
+          {places.map((place) => (
+            <PlaceRow key={place.code} place={place} onSelect={selectPlace} />
+          ))}
+        </ListGroup>
+      )}
+      {hasQuery && places.length === 0 && (
+        // The wrapper keeps the message at the top, clear of the keyboard.
+        <View>
+          <EmptyState
+            pose="thinking"
+            title={t('shops.search.noResults')}
+            message={t('shops.search.noResultsHint')}
+          />
+        </View>
+      )}
+      <AppText variant="caption" tone="secondary" isCentered style={styles.credit}>
+        {t('shops.search.credit')}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  credit: { marginTop: 'auto' },
+});

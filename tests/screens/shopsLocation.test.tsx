@@ -1,0 +1,115 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { flushQueries, openShops } from '../support/openShops';
+import { flushPromises, press, pressInDialog, typeText } from '../support/renderApp';
+
+function openWithAccess(access) {
+  return openShops({ configure: ({ location }) => (location.access = access) });
+}
+
+async function searchFor(query) {
+  await press(/^Search for a place/);
+  await typeText('City or ward', query);
+}
+
+async function selectKobe() {
+  await searchFor('kōbe');
+  await press(/神戸市/);
+}
+
+function expectMapNear(expectedLat, expectedLon) {
+  const { lat, lon } = screen.getByTestId('shop-map').props.center;
+  expect([lat, lon]).toEqual([expect.closeTo(expectedLat, 1), expect.closeTo(expectedLon, 1)]);
+}
+
+describe('Shops and location', () => {
+  it('asks for access the first time', async () => {
+    await openWithAccess('undetermined');
+
+    expectMapNear(35.65, 139.65);
+  });
+
+  it('accepts an approximate position', async () => {
+    await openWithAccess('approximate');
+
+    expectMapNear(35.65, 139.65);
+  });
+
+  it('asks for a place when access is denied', async () => {
+    await openWithAccess('denied');
+
+    expect(screen.getByRole('button', { name: 'Search for a city' })).toBeVisible();
+  });
+
+  it('asks for a place when no fix arrives', async () => {
+    await openShops({ configure: ({ location }) => (location.position = null) });
+
+    expect(screen.getByText(/Your location wasn’t found/)).toBeVisible();
+  });
+
+  it('returns from a searched place to the rider', async () => {
+    await openShops();
+    await selectKobe();
+
+    await press('Use my location');
+
+    expectMapNear(35.65, 139.65);
+  });
+
+  it('leads from "Use my location" to the settings when access is denied', async () => {
+    const { services } = await openWithAccess('denied');
+    await selectKobe();
+
+    await press('Use my location');
+    await pressInDialog('Open settings');
+
+    expect(services.links.appSettingsOpenCount).toBe(1);
+  });
+});
+
+describe('place search', () => {
+  it('centres the map on the selected place', async () => {
+    await openWithAccess('denied');
+
+    await selectKobe();
+
+    expectMapNear(34.69, 135.2);
+  });
+
+  it('remembers the last place after a restart', async () => {
+    const app = await openWithAccess('denied');
+    await selectKobe();
+
+    await app.relaunch('/shops');
+    await flushQueries();
+
+    expect(screen.getByText('Kobe, Hyogo')).toBeVisible();
+  });
+
+  it('tells places of one name apart by prefecture', async () => {
+    await openWithAccess('denied');
+
+    await searchFor('府中');
+
+    expect(screen.getByText('Tokyo · 府中市')).toBeVisible();
+    expect(screen.getByText('Hiroshima · 府中市')).toBeVisible();
+  });
+
+  it('selects the only result with the keyboard’s search key', async () => {
+    await openWithAccess('denied');
+    await searchFor('ｾﾀｶﾞﾔ');
+
+    fireEvent(screen.getByLabelText('City or ward'), 'submitEditing');
+    await flushPromises();
+
+    expect(screen.getByText('Setagaya, Tokyo')).toBeVisible();
+  });
+
+  it('says when nothing matches', async () => {
+    await openWithAccess('denied');
+
+    await searchFor('Paris');
+
+    expect(screen.getByText('No place found')).toBeVisible();
+  });
+});
