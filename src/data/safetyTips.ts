@@ -7,7 +7,7 @@ const SAFETY_TIPS: readonly [LocalizedText, ...LocalizedText[]] = [
     ja: '自転車は車道の左側を走ろう。右側通行は違反だよ。',
   },
   {
-    en: 'At a stop sign, come to a full stop and look both ways.',
+    en: 'At a stop sign, stop fully and look both ways.',
     ja: '「止まれ」では必ず止まって、左右を確認しよう。',
   },
   {

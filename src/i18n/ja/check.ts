@@ -67,8 +67,8 @@ export const check: Translation<typeof english> = {
   },
   advice: {
     incident: {
-      accident: '事故の対応が途中だよ。続きを確認しよう。',
-      theft: '盗難の手続きが途中だよ。続きを確認しよう。',
+      accident: '事故の対応が途中だよ。続きを見よう。',
+      theft: '盗難の手続きが途中だよ。続きを見よう。',
     },
     fault_other: '要修理が{{count}}件あるよ。お店で見てもらおう。',
     unsafeFault: '乗らないで！ブレーキかタイヤの修理が必要だよ。',
