@@ -29,7 +29,7 @@ export function createPreviewDatePicker(): FakeDatePicker {
 
 const inputStyle: CSSProperties = {
   boxSizing: 'border-box',
-  width: '100%',
+  marginInline: spacing.sm,
   minHeight: touchTarget.regular,
   padding: spacing.md,
   border: 0,

@@ -24,11 +24,11 @@ describe('the list', () => {
 });
 
 describe('the details', () => {
-  test('a bike without numbers leads to the form', async () => {
+  test('a bike without numbers leads to the field for them', async () => {
     await renderWithBike({ frameNo: '', antiTheftRegNo: '' });
     await press(/^Sample commuter/);
     await press('Add numbers');
-    expect(screen).toHavePathname('/bike/sample-commuter/edit');
+    expect(screen.getByLabelText('Registration no.')).toHaveProp('autoFocus', true);
   });
 
   test('declining the deletion keeps the bike', async () => {

@@ -46,7 +46,7 @@ async function openWithLongValues(app: PreviewPage, href: string): Promise<void>
     if (!bike) throw new Error('The sample bikes are not loaded');
     await preview.stores.bikes.save({
       ...bike,
-      nickname: 'Sample 保育園の送り迎えと週末の買い物に使っている電動アシスト自転車🚲',
+      nickname: 'Sample 保育園の送り迎えと週末の買い物に使っている電動アシスト自転車',
       frameNo: 'WSBC604123456789WSBC6041234567',
       insurance: { ...bike.insurance, validUntil: '2026-04-12' },
     });

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { Section } from '@/components/common/Section';
 import { useBikeForm } from '@/hooks/useBikeForm';
 import { useToday } from '@/hooks/useToday';
 import type { Bike } from '@/logic/bike';
@@ -14,15 +13,20 @@ import { BikeDateField } from './BikeDateField';
 import { BikePhotoField } from './BikePhotoField';
 import { BikeTextField } from './BikeTextField';
 import { ColourSwatches } from './ColourSwatches';
+import { FormSection } from './FormSection';
 
 const IDENTIFIER_INPUT = { autoCapitalize: 'characters', autoCorrect: false } as const;
+
+export type BikeFormSection = 'identification' | 'insurance';
 
 type Props = {
   /** Undefined adds a new bike. */
   bike?: Bike;
+  /** The section whose first field takes the focus. */
+  focusedSection?: BikeFormSection;
 };
 
-export function BikeForm({ bike }: Props): ReactElement {
+export function BikeForm({ bike, focusedSection }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { form, bikeId, saveDraft, submit } = useBikeForm(bike);
@@ -73,10 +77,11 @@ export function BikeForm({ bike }: Props): ReactElement {
         />
         <BikePhotoField name="photoNames" bikeId={bikeId} saveDraft={saveDraft} />
 
-        <Section title={t('bikes.sections.identification')}>
+        <FormSection title={t('bikes.sections.identification')}>
           <BikeTextField
             name="antiTheftRegNo"
             nextName="frameNo"
+            autoFocus={focusedSection === 'identification'}
             label={t('bikes.fields.antiTheftRegNo')}
             placeholder={t('bikes.form.placeholders.antiTheftRegNo')}
             hint={t('bikes.form.hints.antiTheftRegNo')}
@@ -92,12 +97,13 @@ export function BikeForm({ bike }: Props): ReactElement {
             {...IDENTIFIER_INPUT}
           />
           <BikePhotoField name="slipPhotoNames" bikeId={bikeId} saveDraft={saveDraft} />
-        </Section>
+        </FormSection>
 
-        <Section title={t('bikes.sections.insurance')}>
+        <FormSection title={t('bikes.sections.insurance')}>
           <BikeTextField
             name="insurance.insurer"
             nextName="insurance.policyNo"
+            autoFocus={focusedSection === 'insurance'}
             label={t('bikes.fields.insurer')}
             autoCapitalize="words"
           />
@@ -114,7 +120,7 @@ export function BikeForm({ bike }: Props): ReactElement {
             keyboardType="phone-pad"
           />
           <BikeDateField name="insurance.validUntil" label={t('bikes.fields.validUntil')} />
-        </Section>
+        </FormSection>
       </Screen>
     </FormProvider>
   );

@@ -11,6 +11,9 @@ import {
   MAX_LENGTHS,
 } from '@/logic/bikeForm';
 
+/** Far above every field's limit. It keeps an accidental paste from making the draft unreadable. */
+const MAX_INPUT_LENGTH = 1000;
+
 type Props = Omit<TextInputProps, 'style'> & {
   name: BikeTextFieldName;
   label: string;
@@ -32,6 +35,7 @@ export function BikeTextField({ name, nextName, ...fieldProps }: Props): ReactEl
     <Field
       ref={ref}
       value={value}
+      maxLength={MAX_INPUT_LENGTH}
       error={errorKey && t(`bikes.form.errors.${errorKey}`, { maxLength: MAX_LENGTHS[name] })}
       returnKeyType={nextName ? 'next' : 'done'}
       submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}

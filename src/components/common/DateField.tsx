@@ -98,7 +98,7 @@ export function DateField(props: Props): ReactElement {
           ) : null}
         </View>
         {isOpen && (
-          <View style={datePicker.isInline && styles.inlinePicker}>
+          <>
             <datePicker.Picker
               mode={mode}
               label={label}
@@ -111,7 +111,7 @@ export function DateField(props: Props): ReactElement {
             {datePicker.isInline && (
               <Button label={t('bikes.dateField.done')} variant="text" onPress={confirmValue} />
             )}
-          </View>
+          </>
         )}
       </View>
       {error || hint ? (
@@ -145,5 +145,4 @@ const styles = StyleSheet.create({
   },
   valueText: { flex: 1 },
   clearButton: { width: touchTarget.regular, alignItems: 'center', justifyContent: 'center' },
-  inlinePicker: { paddingHorizontal: spacing.sm },
 });

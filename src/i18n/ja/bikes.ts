@@ -45,7 +45,7 @@ export const bikes: Translation<typeof english> = {
     purchasedOn: '{{date}} 購入',
     missingNumbers: {
       title: '番号を控えておきましょう',
-      message: '防犯登録番号と車体番号は、盗まれた自転車を見つける手がかりになります。',
+      message: '盗まれた自転車を見つける手がかりになります。',
       action: '番号を入力',
     },
     noInsurance: '保険を登録しておくと、事故のときにワンタップで保険会社へ電話できます。',
@@ -74,10 +74,10 @@ export const bikes: Translation<typeof english> = {
       claimsPhone: '例：0120-123-456',
     },
     hints: {
-      nickname: '必須です。ほかの項目はあとからでも入力できます。',
+      nickname: '必須項目です。ほかはあとで入力できます。',
       frameNo: 'ハンドルの下やペダルの付け根の裏側に刻印されています。',
-      antiTheftRegNo: '車体の防犯登録シールや、登録カードの控えにあります。',
-      photoNames: '横からの全体と、傷やステッカーなどの特徴を。',
+      antiTheftRegNo: '車体のシールや登録の控えにあります。',
+      photoNames: '全体のほか、傷などの特徴も撮りましょう。',
       slipPhotoNames: '購入時に受け取る控えは、持ち主であることの証明になります。',
     },
     errors: {
@@ -89,7 +89,7 @@ export const bikes: Translation<typeof english> = {
     },
     discard: {
       title: '変更を破棄しますか？',
-      message: '入力した内容はまだ保存されていません。',
+      message: '入力内容は保存されません。',
       confirm: '破棄する',
       cancel: '編集を続ける',
     },

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { BikeFormSection } from '@/components/bikes/BikeForm';
 import { BikeHero } from '@/components/bikes/BikeHero';
 import { BikePhotoSections } from '@/components/bikes/BikePhotoSections';
 import { DetailRow } from '@/components/bikes/DetailRow';
@@ -28,7 +29,10 @@ export function BikeDetailScreen(): ReactElement {
   if (!bike) return <NotFoundScreen />;
 
   const { id, nickname, antiTheftRegNo, frameNo } = bike;
-  const openForm = (): void => router.push(`/bike/${id}/edit`);
+
+  function openForm(section?: BikeFormSection): void {
+    router.push({ pathname: '/bike/[id]/edit', params: { id, section } });
+  }
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -73,12 +77,12 @@ export function BikeDetailScreen(): ReactElement {
             <Button
               label={t('bikes.detail.missingNumbers.action')}
               variant="white"
-              onPress={openForm}
+              onPress={() => openForm('identification')}
             />
           </Banner>
         )}
       </Section>
-      <InsuranceSection insurance={bike.insurance} onEdit={openForm} />
+      <InsuranceSection insurance={bike.insurance} onEdit={() => openForm('insurance')} />
       <BikePhotoSections bike={bike} />
       <Button
         label={t('bikes.detail.delete')}

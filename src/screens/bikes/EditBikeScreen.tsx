@@ -1,10 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { BikeForm } from '@/components/bikes/BikeForm';
+import { BikeForm, type BikeFormSection } from '@/components/bikes/BikeForm';
 import { useRouteBike } from '@/hooks/useRouteBike';
 import { NotFoundScreen } from '@/screens/app/NotFoundScreen';
 
 export function EditBikeScreen(): ReactElement {
   const bike = useRouteBike();
-  return bike ? <BikeForm key={bike.id} bike={bike} /> : <NotFoundScreen />;
+  const { section } = useLocalSearchParams<{ section?: BikeFormSection }>();
+  if (!bike) return <NotFoundScreen />;
+  return <BikeForm key={bike.id} bike={bike} focusedSection={section} />;
 }
