@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/hooks/appContext';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useLanguage } from '@/hooks/useLanguage';
 import { toWallClock } from '@/logic/time';
 import type { DatePickerMode } from '@/services/datePicker';
-import { colors, radius, spacing, touchTarget } from '@/theme/tokens';
+import { spacing, touchTarget } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -38,7 +38,6 @@ export function DateField(props: Props): ReactElement {
   // What the picker shows while `value` is null. The picker is open while this is not null.
   const [defaultValue, setDefaultValue] = useState<string | null>(null);
   const isOpen = defaultValue !== null;
-  useAnnouncement(error ?? null);
 
   // The Z suffix keeps the phone's time zone out of the parsing.
   const valueText = value
@@ -66,74 +65,54 @@ export function DateField(props: Props): ReactElement {
   }
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label" tone="secondary">
-        {label}
-      </AppText>
-      <View style={[styles.box, isOpen && styles.open, Boolean(error) && styles.invalid]}>
-        <View style={styles.row}>
-          <Touchable
-            aria-label={`${label}: ${valueText}`}
-            aria-expanded={isOpen}
-            onPress={isOpen ? closePicker : openPicker}
-            style={styles.value}
+    <FieldFrame label={label} hint={hint} error={error} isActive={isOpen}>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={`${label}: ${valueText}`}
+          aria-expanded={isOpen}
+          onPress={isOpen ? closePicker : openPicker}
+          style={styles.value}
+        >
+          <Icon name="calendar-outline" tone="accent" />
+          <AppText
+            variant={value ? 'bodyStrong' : 'body'}
+            tone={value ? 'default' : 'secondary'}
+            style={styles.valueText}
           >
-            <Icon name="calendar-outline" tone="accent" />
-            <AppText
-              variant={value ? 'bodyStrong' : 'body'}
-              tone={value ? 'default' : 'secondary'}
-              style={styles.valueText}
-            >
-              {valueText}
-            </AppText>
+            {valueText}
+          </AppText>
+        </Touchable>
+        {value ? (
+          <Touchable
+            aria-label={t('bikes.dateField.clear', { label })}
+            onPress={clearValue}
+            style={styles.clearButton}
+          >
+            <Icon name="close-circle" tone="secondary" />
           </Touchable>
-          {value ? (
-            <Touchable
-              aria-label={t('bikes.dateField.clear', { label })}
-              onPress={clearValue}
-              style={styles.clearButton}
-            >
-              <Icon name="close-circle" tone="secondary" />
-            </Touchable>
-          ) : null}
-        </View>
-        {isOpen && (
-          <>
-            <datePicker.Picker
-              mode={mode}
-              label={label}
-              language={language}
-              value={value ?? defaultValue}
-              maximumDate={maximumDate}
-              onChange={onChange}
-              onClose={closePicker}
-            />
-            {datePicker.isInline && (
-              <Button label={t('bikes.dateField.done')} variant="text" onPress={confirmValue} />
-            )}
-          </>
-        )}
+        ) : null}
       </View>
-      {error || hint ? (
-        <AppText variant="caption" tone={error ? 'caution' : 'secondary'}>
-          {error || hint}
-        </AppText>
-      ) : null}
-    </View>
+      {isOpen && (
+        <>
+          <datePicker.Picker
+            mode={mode}
+            label={label}
+            language={language}
+            value={value ?? defaultValue}
+            maximumDate={maximumDate}
+            onChange={onChange}
+            onClose={closePicker}
+          />
+          {datePicker.isInline && (
+            <Button label={t('bikes.dateField.done')} variant="text" onPress={confirmValue} />
+          )}
+        </>
+      )}
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
-  box: {
-    overflow: 'hidden',
-    borderRadius: radius.md,
-    borderWidth: 2,
-    borderColor: colors.border,
-    backgroundColor: colors.sunken,
-  },
-  open: { borderColor: colors.accent },
-  invalid: { borderColor: colors.caution },
   row: { flexDirection: 'row' },
   value: {
     flex: 1,

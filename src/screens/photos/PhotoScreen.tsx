@@ -38,7 +38,8 @@ export function PhotoScreen(): ReactElement {
       ) : (
         <ZoomableView>
           <Image
-            alt={t('bikes.photos.title')}
+            accessible
+            accessibilityLabel={t('bikes.photos.title')}
             source={{ uri: photos.getUri(name) }}
             contentFit="contain"
             // Keeps the full resolution for zooming.
