@@ -8,6 +8,8 @@ import { createDeviceServices } from '@/device';
 import { defineLocationTask } from '@/device/location';
 import { createStores } from '@/stores/createStores';
 
+import { routeContext } from './routes';
+
 const services = createDeviceServices();
 const stores = createStores(services);
 
@@ -20,7 +22,7 @@ void SplashScreen.preventAutoHideAsync();
 void stores.launch.run().then(SplashScreen.hideAsync);
 
 function App(): ReactElement {
-  const router = createElement(ExpoRoot, { context: require.context('./app') });
+  const router = createElement(ExpoRoot, { context: routeContext });
   return createElement(AppProviders, { services, stores }, router);
 }
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { AppProviders } from '@/components/app/AppProviders';
 
+import { routeContext } from '../routes';
 import { PreviewFrame } from './panel/PreviewFrame';
 import { createPreview } from './preview/createPreview';
 
@@ -16,7 +17,7 @@ function App(): ReactElement {
   return (
     <PreviewFrame preview={preview}>
       <AppProviders services={preview.services} stores={preview.stores}>
-        <ExpoRoot context={require.context('../app')} />
+        <ExpoRoot context={routeContext} />
       </AppProviders>
     </PreviewFrame>
   );

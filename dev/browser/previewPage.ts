@@ -1,3 +1,4 @@
+import { escapeRegExp } from 'es-toolkit/string';
 import type { TFunction } from 'i18next';
 import type { Browser, Page } from 'playwright-core';
 
@@ -21,8 +22,15 @@ export type PreviewPage = {
   /** Presses the topmost visible control with `role` whose name contains `name`. */
   press(name: string, role?: Parameters<Page['getByRole']>[0]): Promise<void>;
   waitForText(text: string): Promise<void>;
+  /** Scrolls the last element whose whole text is `text` to the top. */
+  scrollToText(text: string): Promise<void>;
   close(): Promise<void>;
 };
+
+/** Matches `text` as a substring, whatever word joiners `AppText` has inserted. */
+export function createTextPattern(text: string): RegExp {
+  return new RegExp([...text].map(escapeRegExp).join('\u2060?').replace(/\s/g, '\\s+'), 'i');
+}
 
 export async function openPreviewPage(
   browser: Browser,
@@ -47,7 +55,7 @@ export async function openPreviewPage(
 
   const { t } = createI18n(language);
   const waitForText = (text: string): Promise<void> =>
-    page.getByText(text).filter({ visible: true }).first().waitFor();
+    page.getByText(createTextPattern(text)).filter({ visible: true }).first().waitFor();
 
   await page.addInitScript('globalThis.isPanelHidden = true');
   await page.goto(url);
@@ -67,8 +75,17 @@ export async function openPreviewPage(
       }
       await page.evaluate((target) => preview.navigate(target), href);
     },
-    press: (name, role = 'button') => page.getByRole(role, { name }).last().click(),
+    press: (name, role = 'button') =>
+      page
+        .getByRole(role, { name: createTextPattern(name) })
+        .last()
+        .click(),
     waitForText,
+    scrollToText: (text) =>
+      page
+        .getByText(new RegExp(`^${createTextPattern(text).source}$`))
+        .last()
+        .evaluate((element) => element.scrollIntoView()),
     close: () => context.close(),
   };
 }

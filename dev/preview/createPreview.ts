@@ -11,7 +11,7 @@ export type Preview = {
   stores: Stores;
   samples: SampleLoaders;
   ridePlayer: RidePlayer;
-  navigate(href: Href): void;
+  navigate(href: string): void;
 };
 
 declare global {
@@ -34,6 +34,6 @@ export function createPreview(): Preview {
     stores,
     samples: createSampleLoaders({ services, stores }),
     ridePlayer: createRidePlayer(services, stores),
-    navigate: (href) => router.navigate(href),
+    navigate: (href) => router.navigate(href as Href),
   };
 }

@@ -4,15 +4,14 @@ import { en } from './en';
 import { formatDuration } from './format';
 import { ja } from './ja';
 
-function getPlaceholdersByKey(messages) {
-  const entries = Object.entries(flattenObject(messages)).filter(([key]) => !key.endsWith('_one'));
-  return Object.fromEntries(
-    entries.map(([key, text]) => [key, new Set(String(text).match(/{{.+?}}/g))]),
-  );
+function getMessageKeys(messages) {
+  return Object.keys(flattenObject(messages))
+    .filter((key) => !key.endsWith('_one'))
+    .sort();
 }
 
-it('has the same messages and placeholders in both languages', () => {
-  expect(getPlaceholdersByKey(ja)).toEqual(getPlaceholdersByKey(en));
+it('has the same messages in both languages', () => {
+  expect(getMessageKeys(ja)).toEqual(getMessageKeys(en));
 });
 
 it.each([

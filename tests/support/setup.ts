@@ -14,3 +14,5 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+// With no phrases to join, rendered Japanese equals its source text, which text queries rely on.
+jest.mock('budoux', () => ({ loadDefaultJapaneseParser: () => ({ parse: (text) => [...text] }) }));

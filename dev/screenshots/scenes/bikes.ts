@@ -9,13 +9,6 @@ async function openWithSamples({ page, open }: PreviewPage, href: string): Promi
   await open(href);
 }
 
-async function scrollToText({ page }: PreviewPage, text: string): Promise<void> {
-  await page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
-
 async function addPhotos(app: PreviewPage): Promise<void> {
   const { page, t } = app;
   for (const [field, subject] of [
@@ -73,17 +66,17 @@ export const scenes: Scenes = {
     await page.getByLabel(t('bikes.fields.frameNo')).fill('B4K/123');
     await page.getByLabel(t('bikes.fields.claimsPhone')).fill('123-456');
     await press(t('common.save'));
-    await scrollToText(app, t('bikes.fields.frameNo'));
+    await app.scrollToText(t('bikes.fields.frameNo'));
   },
   async formDate(app) {
     await openWithSamples(app, `${BIKE_PATH}/edit`);
     await app.press(`${app.t('bikes.fields.purchaseDate')}: `);
-    await scrollToText(app, app.t('bikes.fields.colour'));
+    await app.scrollToText(app.t('bikes.fields.colour'));
   },
   async formPhotos(app) {
     await openWithSamples(app, `${BIKE_PATH}/edit`);
     await addPhotos(app);
-    await scrollToText(app, app.t('bikes.fields.photoNames'));
+    await app.scrollToText(app.t('bikes.fields.photoNames'));
   },
   async cameraDenied(app) {
     const { page, open, press, t } = app;
@@ -91,7 +84,7 @@ export const scenes: Scenes = {
     await page.evaluate(() => void (preview.services.photos.isCameraDenied = true));
     await press(`${t('bikes.photos.camera')}: ${t('bikes.fields.photoNames')}`);
     await app.waitForText(t('bikes.photos.denied.title'));
-    await scrollToText(app, t('bikes.fields.photoNames'));
+    await app.scrollToText(t('bikes.fields.photoNames'));
   },
   async discardDialog({ page, open, press, t }) {
     await open('/bike/new');
@@ -102,7 +95,7 @@ export const scenes: Scenes = {
   detailPhoto: openDetailWithPhotos,
   async detailEnd(app) {
     await openDetailWithPhotos(app);
-    await scrollToText(app, app.t('bikes.detail.delete'));
+    await app.scrollToText(app.t('bikes.detail.delete'));
   },
   async detailNameOnly({ page, open, press, t }) {
     await open('/bikes');

@@ -16,13 +16,6 @@ async function openSample({ page, open }: PreviewPage, href: string): Promise<vo
   await open(href);
 }
 
-async function scrollToText({ page }: PreviewPage, text: string): Promise<void> {
-  await page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView());
-}
-
 export const scenes: Scenes = {
   async accident(app) {
     await openGuide(app, 'accident');
@@ -66,14 +59,14 @@ export const scenes: Scenes = {
   },
   async accidentRecord(app) {
     await openSample(app, '/incidents/sample-accident');
-    await scrollToText(app, app.t('incidents.record.title'));
+    await app.scrollToText(app.t('incidents.record.title'));
   },
   async accidentDetails(app) {
     await openSample(app, '/incidents/sample-accident/details');
   },
   async accidentDetailsPosition(app) {
     await openSample(app, '/incidents/sample-accident/details');
-    await scrollToText(app, app.t('incidents.sections.summary'));
+    await app.scrollToText(app.t('incidents.sections.summary'));
   },
   async accidentPoliceCard(app) {
     await openSample(app, '/incidents/sample-accident/police-card');
@@ -92,7 +85,7 @@ export const scenes: Scenes = {
   },
   async theftActions(app) {
     await openGuide(app, 'theft');
-    await scrollToText(app, app.t('incidents.call.title'));
+    await app.scrollToText(app.t('incidents.call.title'));
   },
   async theftDetails(app) {
     await openSample(app, '/incidents/sample-theft/details');

@@ -1,4 +1,4 @@
-import type { PreviewPage } from '../../browser/previewPage';
+import { createTextPattern, type PreviewPage } from '../../browser/previewPage';
 import type { Scenes } from '../scene';
 
 async function openWithoutConfig({ page, open }: PreviewPage, href: string): Promise<void> {
@@ -24,9 +24,9 @@ async function playFrom({ page, open }: PreviewPage, timeSec: number): Promise<v
 
 export const scenes: Scenes = {
   list: ({ open }) => open('/insurance'),
-  async listEnd({ page, open, t }) {
+  async listEnd({ open, scrollToText, t }) {
     await open('/insurance');
-    await page.getByText(t('safety.notes.videos')).scrollIntoViewIfNeeded();
+    await scrollToText(t('safety.notes.videos'));
   },
   listOffline: (app) => openOffline(app, '/insurance'),
   listUnconfigured: (app) => openWithoutConfig(app, '/insurance'),
@@ -41,7 +41,9 @@ export const scenes: Scenes = {
   },
   async playing(app) {
     await playFrom(app, 19);
-    await app.page.getByText(app.t('insurance.loading')).waitFor({ state: 'hidden' });
+    await app.page
+      .getByText(createTextPattern(app.t('insurance.loading')))
+      .waitFor({ state: 'hidden' });
   },
   async ended(app) {
     await playFrom(app, 35.5);

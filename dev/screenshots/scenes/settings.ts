@@ -6,10 +6,10 @@ export const scenes: Scenes = {
     await open('/settings');
     await page.getByLabel(t('settings.weight')).fill('２５０');
   },
-  async bottom({ page, open, t }) {
+  async bottom({ page, open, scrollToText, t }) {
     await page.evaluate(() => preview.samples.loadAll());
     await open('/settings');
-    await page.getByText(t('settings.aboutApp')).scrollIntoViewIfNeeded();
+    await scrollToText(t('settings.sections.data'));
   },
   async deleteAllDialog({ page, open, press, t }) {
     await page.evaluate(() => preview.samples.loadRides(12));

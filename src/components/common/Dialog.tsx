@@ -61,7 +61,7 @@ export function Dialog({ request, onAnswer }: Props): ReactElement {
             {title}
           </AppText>
           {message ? (
-            <AppText tone="secondary" isCentered selectable style={styles.message}>
+            <AppText tone="secondary" isCentered style={styles.message}>
               {message}
             </AppText>
           ) : null}

@@ -1,10 +1,9 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { colors, radius, spacing, touchTarget } from '@/theme/tokens';
+import { colors, spacing, touchTarget } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { FieldFrame } from './FieldFrame';
 
 type Props = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -25,14 +24,10 @@ export function Field({
   ...inputProps
 }: Props): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  useAnnouncement(error ?? null);
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label" tone="secondary">
-        {label}
-      </AppText>
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+    <FieldFrame label={label} hint={hint} error={error} isActive={isFocused}>
+      <View style={styles.row}>
         <TextInput
           aria-label={label}
           keyboardAppearance="dark"
@@ -51,27 +46,12 @@ export function Field({
         />
         {accessory}
       </View>
-      {error || hint ? (
-        <AppText variant="caption" tone={error ? 'caution' : 'secondary'}>
-          {error || hint}
-        </AppText>
-      ) : null}
-    </View>
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radius.md,
-    borderWidth: 2,
-    borderColor: colors.border,
-    backgroundColor: colors.sunken,
-  },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.caution },
+  row: { flexDirection: 'row', alignItems: 'center' },
   input: {
     flex: 1,
     minWidth: 0,
@@ -80,7 +60,7 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontSize: 16,
     fontWeight: '600',
-    // The box draws the focus indicator.
+    // FieldFrame draws the focus indicator.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -76,7 +76,7 @@ export function SpeedGauge(): ReactElement {
           variant="title"
           tone="secondary"
           allowFontScaling={false}
-          style={{ fontSize: Math.max(13, width * 0.06), lineHeight: width * 0.1 }}
+          style={{ fontSize: Math.max(13, width * 0.06), lineHeight: Math.max(16, width * 0.1) }}
         >
           km/h
         </AppText>
@@ -84,7 +84,7 @@ export function SpeedGauge(): ReactElement {
           variant="label"
           tone="secondary"
           allowFontScaling={false}
-          style={{ fontSize: Math.max(12, width * 0.045), lineHeight: width * 0.1 }}
+          style={{ fontSize: Math.max(12, width * 0.045), lineHeight: Math.max(16, width * 0.1) }}
         >
           {referenceLabel}
         </AppText>
