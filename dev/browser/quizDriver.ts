@@ -2,13 +2,16 @@ import { QUESTION_BANK } from '@/data/quiz';
 import { ILLUSTRATION_LABELS } from '@/data/quiz/illustrationLabels';
 import { ROUND_QUESTION_COUNT } from '@/logic/quiz';
 import type { QuizQuestion } from '@/logic/quizQuestion';
+import { restrictLineBreaks } from '@/i18n/phraseBreaks';
 
 import type { PreviewPage } from './previewPage';
 
 /** Identifies the question on screen. Questions that share their text differ in illustration. */
 async function getVisibleQuestion({ page, language }: PreviewPage): Promise<QuizQuestion> {
   const text = await page.getByTestId('quiz-question').textContent();
-  for (const question of QUESTION_BANK.filter((item) => item.text[language] === text)) {
+  for (const question of QUESTION_BANK.filter(
+    (item) => restrictLineBreaks(item.text[language]) === text,
+  )) {
     if (!question.illustration) return question;
     const name = ILLUSTRATION_LABELS[question.illustration][language];
     if (await page.getByRole('img', { name }).isVisible()) return question;

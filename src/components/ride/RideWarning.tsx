@@ -36,7 +36,7 @@ export function RideWarning(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  slot: { height: '13%', minHeight: 44 },
+  slot: { flexGrow: 0.2, flexBasis: 44, minHeight: 44 },
   overspeed: {
     flexDirection: 'row',
     alignItems: 'center',
