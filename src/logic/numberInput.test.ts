@@ -7,6 +7,7 @@ it.each([
   ['６２．５', 62.5],
   ['６２。５', 62.5],
   ['62.', 62],
+  ['3.5E+01', 35],
 ])('parses %j as %d', (text, expected) => {
   expect(parseNumber(text)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import type { NumberRange } from './settings';
 
-const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
 /**
  * Parses a decimal number as people type it, with full-width characters or a decimal comma.
