@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 
 import { AppText } from '@/components/common/AppText';
+import { LIST_WINDOW } from '@/components/common/listWindow';
 import { Note } from '@/components/common/Note';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useRideActions } from '@/hooks/useRideActions';
@@ -85,12 +86,14 @@ export function RideList({ rides, children }: Props): ReactElement {
       swipeGestureBegan={(rideId) => void (swipingRideId.current = rideId)}
       onRowDidOpen={endSwipe}
       onRowDidClose={endSwipe}
+      shouldItemUpdate={(currentRide, nextRide) => currentRide !== nextRide}
       closeOnRowPress={false}
       disableRightSwipe
       rightOpenValue={-(SWIPE_BUTTON_WIDTH + spacing.sm)}
       directionalDistanceChangeThreshold={SWIPE_THRESHOLD}
       // The library measures a row only once, which fails when its text wraps differently later.
       disableHiddenLayoutCalculation
+      {...LIST_WINDOW}
       stickySectionHeadersEnabled={false}
       swipeRowStyle={styles.row}
       contentContainerStyle={styles.content}

@@ -22,19 +22,21 @@ export function HomeHeader(): ReactElement {
   return (
     <View style={styles.row}>
       <View accessible style={styles.week}>
-        <AppText variant="label" tone="secondary">
+        <AppText variant="label" tone="secondary" maxFontSizeMultiplier={1.4}>
           {t('ride.thisWeek')}
         </AppText>
         <View style={styles.totals}>
           <View style={styles.total}>
             <Icon name="bicycle" size={22} tone="accent" />
-            <AppText variant="heading">
+            <AppText variant="heading" maxFontSizeMultiplier={1.4}>
               {t('ride.weekDistance', { distance: formatKm(distanceM) })}
             </AppText>
           </View>
           <View style={styles.total}>
             <Icon name="calendar" tone="ok" />
-            <AppText variant="heading">{t('ride.weekRides', { count: rideCount })}</AppText>
+            <AppText variant="heading" maxFontSizeMultiplier={1.4}>
+              {t('ride.weekRides', { count: rideCount })}
+            </AppText>
           </View>
         </View>
       </View>
