@@ -46,14 +46,14 @@ export const ACCIDENT_GUIDE: readonly GuidePhase[] = [
         id: 4,
         title: { en: 'Exchange details', ja: '連絡先を交換する' },
         body: {
-          en: 'Get their name, address, phone number and insurer, and the number plate of any car or motorbike.',
+          en: 'Ask for their name, address, phone number and insurer. For a car or motorbike, note the number plate too.',
           ja: '名前、住所、電話番号、保険会社を聞きます。車やバイクならナンバーも控えます。',
         },
         actions: ['openDetails', 'openPoliceCard'],
       },
       {
         id: 5,
-        title: { en: 'Take photos, ask witnesses', ja: '写真と目撃者を記録する' },
+        title: { en: 'Take photos, ask witnesses', ja: '写真を撮り、目撃者を探す' },
         body: {
           en: 'Photograph the road, the signals and any damage. Ask anyone who saw it for a name and phone number.',
           ja: '道路、信号、壊れたところを撮ります。見ていた人がいれば、名前と電話番号を聞きます。',
@@ -65,7 +65,7 @@ export const ACCIDENT_GUIDE: readonly GuidePhase[] = [
         id: 6,
         title: { en: 'Don’t settle on the spot', ja: 'その場で示談しない' },
         body: {
-          en: 'Agree nothing about money or blame, not even in words. Say that you will talk to your insurer first.',
+          en: 'Agree nothing about money or blame, not even verbally. Say that you will talk to your insurer first.',
           ja: 'お金や責任については、口約束もしないでください。「保険会社に相談します」と伝えます。',
         },
       },
@@ -99,7 +99,7 @@ export const ACCIDENT_GUIDE: readonly GuidePhase[] = [
         id: 9,
         title: { en: 'Get the accident certificate', ja: '交通事故証明書を取る' },
         body: {
-          en: 'Apply for the 交通事故証明書 from the Japan Safe Driving Center (自動車安全運転センター). It is issued only for accidents reported to the police.',
+          en: 'Apply for the 交通事故証明書 from the Japan Safe Driving Center (自動車安全運転センター). You can get one only if the police were told.',
           ja: '自動車安全運転センターに申請します。警察に届け出た事故にだけ発行されます。',
         },
       },

@@ -11,7 +11,7 @@ export const CHECK_ITEMS: Record<BikePart, CheckItem> = {
       {
         text: {
           en: 'Squeeze one lever at a time and push the bike. That wheel should not turn.',
-          ja: 'レバーを片方ずつ握って自転車を押し、車輪が回らない',
+          ja: 'レバーを片方ずつ握って自転車を押しても、その車輪が回らない',
         },
       },
       {
@@ -39,7 +39,7 @@ export const CHECK_ITEMS: Record<BikePart, CheckItem> = {
     points: [
       {
         text: {
-          en: 'Each tyre gives only slightly under a firm thumb.',
+          en: 'Press each tyre hard with your thumb. It should barely dent.',
           ja: '親指で強く押しても、少しへこむ程度の空気が入っている',
         },
       },
@@ -48,7 +48,7 @@ export const CHECK_ITEMS: Record<BikePart, CheckItem> = {
       {
         text: {
           en: 'If you have a gauge, the pressure matches the figure on the tyre’s side.',
-          ja: '空気圧計があれば、タイヤ側面の表示どおりの空気圧になっている',
+          ja: '空気圧がタイヤ側面の表示どおり（空気圧計があれば確認）',
         },
       },
     ],
@@ -87,7 +87,7 @@ export const CHECK_ITEMS: Record<BikePart, CheckItem> = {
       {
         text: {
           en: 'No bag or umbrella hangs from it, where it could jam the wheel.',
-          ja: '前輪に巻き込まれる傘や荷物をかけていない',
+          ja: '前輪に巻き込まれそうな傘や荷物をかけていない',
         },
       },
       {
@@ -175,14 +175,14 @@ export const CHECK_ITEMS: Record<BikePart, CheckItem> = {
       },
       {
         text: {
-          en: 'In the dark it shows obstacles 10 m ahead.',
-          ja: '暗い場所で10m先の障害物が見える',
+          en: 'In the dark it shows obstacles 10 m ahead (Tokyo’s standard).',
+          ja: '暗い場所で10m先の障害物が見える（東京都の基準）',
         },
       },
       {
         text: {
           en: 'Its battery is charged, or it lights when the wheel turns.',
-          ja: '電池が十分ある。発電式なら、車輪を回すと点灯する',
+          ja: '電池の残量が十分ある。発電式なら、車輪を回すと点灯する',
         },
       },
       {
@@ -205,7 +205,7 @@ export const CHECK_ITEMS: Record<BikePart, CheckItem> = {
       },
       {
         text: {
-          en: 'The rear one is red or orange. A tail lamp, if fitted, lights up.',
+          en: 'The rear reflector is red or orange, and any tail lamp lights up.',
           ja: '後ろの反射材は赤色か橙色。尾灯があれば点灯する',
         },
       },

@@ -3,7 +3,7 @@ import type { LocalizedText } from '@/logic/language';
 /** Each tip fits three lines of the mascot's speech bubble. */
 const SAFETY_TIPS: readonly [LocalizedText, ...LocalizedText[]] = [
   {
-    en: 'Ride on the left of the road, with the traffic.',
+    en: 'Keep left. Riding on the right is an offence.',
     ja: '自転車は車道の左側を走ろう。右側通行は違反だよ。',
   },
   {
@@ -15,7 +15,7 @@ const SAFETY_TIPS: readonly [LocalizedText, ...LocalizedText[]] = [
     ja: '明るい道でも、日が沈んだらライトをつけよう。',
   },
   {
-    en: 'Helmet on? It’s for every age and every trip.',
+    en: 'Wear your helmet, even for a short trip.',
     ja: '近所へのおでかけでも、ヘルメットをかぶろう。',
   },
   {
@@ -55,7 +55,7 @@ const SAFETY_TIPS: readonly [LocalizedText, ...LocalizedText[]] = [
     ja: '荷物はハンドルにかけず、かごに入れよう。',
   },
   {
-    en: 'Have a shop inspect your bike once a year.',
+    en: 'Have a shop inspect your bike at least once a year.',
     ja: '年に1回は、自転車店で点検してもらおう。',
   },
 ];

@@ -8,7 +8,7 @@ export const THEFT_GUIDE: readonly GuidePhase[] = [
         id: 1,
         title: { en: 'Check if the city removed it', ja: '撤去でないか調べる' },
         body: {
-          en: 'Cities take away bikes left in no-parking areas. Look for a notice marked 撤去 (removal) where you parked, and call the city or ward office.',
+          en: 'It may have been taken away for illegal parking. Look for a notice marked 撤去 (removal) where you parked, and call the city or ward office.',
           ja: '放置自転車として撤去されたのかもしれません。とめた場所に貼り紙がないか見て、市区町村に問い合わせます。',
         },
       },
@@ -16,7 +16,7 @@ export const THEFT_GUIDE: readonly GuidePhase[] = [
         id: 2,
         title: { en: 'Look around nearby', ja: 'まわりを探す' },
         body: {
-          en: 'Bikes often get moved. Check the next rows and corners, and ask the parking attendant.',
+          en: 'Someone may just have moved it. Check the next rows and corners, and ask the parking attendant.',
           ja: '動かされただけのこともあります。近くを見て回り、駐輪場の係員にも聞いてみましょう。',
         },
       },
@@ -29,8 +29,8 @@ export const THEFT_GUIDE: readonly GuidePhase[] = [
         id: 3,
         title: { en: 'Note when and where', ja: '日時と場所をメモする' },
         body: {
-          en: 'The police will ask when and where you left it, and whether it was locked. Your answers become a Japanese statement to show them.',
-          ja: 'いつ、どこにとめたか、鍵をかけていたかを聞かれます。入力すると、交番で見せられる文章になります。',
+          en: 'Expect the police to ask when and where you left it, and whether it was locked. Your answers become a Japanese statement to show them.',
+          ja: 'いつ、どこにとめたか、鍵をかけていたかを聞かれることが多いです。入力すると、交番で見せられる文章になります。',
         },
         actions: ['openDetails'],
       },
@@ -38,8 +38,8 @@ export const THEFT_GUIDE: readonly GuidePhase[] = [
         id: 4,
         title: { en: 'Gather your papers', ja: '持ち物をそろえる' },
         body: {
-          en: 'Take ID, the registration slip (防犯登録カード) and the receipt or warranty. You can still report it without the registration number.',
-          ja: '身分証、防犯登録カード、保証書か領収書を用意します。防犯登録番号がわからなくても届け出はできます。',
+          en: 'Take ID, the registration slip (防犯登録カード) and the receipt or warranty. You can usually report it without the registration number.',
+          ja: '身分証、防犯登録カード、保証書か領収書を用意します。防犯登録番号がわからなくても、通常は届け出できます。',
         },
       },
       {
@@ -78,8 +78,8 @@ export const THEFT_GUIDE: readonly GuidePhase[] = [
         id: 8,
         title: { en: 'If it turns up, tell the police', ja: '見つかったら警察へ' },
         body: {
-          en: 'Have the report withdrawn before you ride it again. If someone else has it, don’t confront them.',
-          ja: '乗る前に、被害届の取り下げを申し出ます。誰かが乗っていても、自分で問い詰めないでください。',
+          en: 'Tell them before you ride it again, and ask about withdrawing the report. If someone else has it, don’t confront them.',
+          ja: '乗る前に連絡し、被害届の取り下げについて確認します。誰かが乗っていても、自分で問い詰めないでください。',
         },
       },
     ],

@@ -10,7 +10,7 @@ export const conduct = defineQuestions('conduct', [
     },
     isTrue: false,
     explanation: {
-      ja: '走行中は、速度に関係なく手に持っての通話は禁止です。反則金は12,000円です。',
+      ja: '手に持って通話しながらの運転は、速度に関係なく禁止です。反則金は12,000円です。',
       en: 'A hand-held call is an offence at any speed. The ticket is ¥12,000.',
     },
     sources: [citeLaw('trafficAct', '71'), SOURCES.ticketTable],
@@ -34,7 +34,7 @@ export const conduct = defineQuestions('conduct', [
       ja: '走行中、スマホの地図をじっくり確かめたくなりました。どうする？',
       en: 'You need a good look at the map on your phone. What do you do?',
     },
-    answer: { ja: '安全な場所に止まって見る', en: 'Stop somewhere safe first' },
+    answer: { ja: '道の端に止まって見る', en: 'Pull over and stop first' },
     distractors: [
       { ja: '歩道に上がって走りながら見る', en: 'Read it riding on the pavement' },
       { ja: '速度を落として見る', en: 'Slow down while you read it' },
@@ -54,7 +54,7 @@ export const conduct = defineQuestions('conduct', [
     isTrue: true,
     explanation: {
       ja: '傘差し運転や、周りの音が聞こえないイヤホンの使用は、一般に都道府県の規則で禁止されています。反則金は5,000円です。',
-      en: 'Prefectural rules generally ban umbrellas, and earphones that shut out the sounds around you. The ticket is ¥5,000.',
+      en: 'Prefectural rules generally ban riding with an umbrella, or with earphones that shut out the sounds around you. The ticket is ¥5,000.',
     },
     sources: [citeLaw('trafficAct', '71'), SOURCES.ticketTable],
   },
@@ -67,7 +67,7 @@ export const conduct = defineQuestions('conduct', [
     isTrue: false,
     explanation: {
       ja: '量にかかわらず、飲んだら乗ってはいけません。基準値以上の酒気帯び運転は、3年以下の拘禁刑または50万円以下の罰金です。',
-      en: 'Riding after any alcohol is prohibited. At or over the limit, you face up to 3 years in prison or a fine of up to ¥500,000.',
+      en: 'Even one drink rules out riding. At or over the limit, you face up to 3 years in prison or a fine of up to ¥500,000.',
     },
     sources: [citeLaw('trafficAct', '65', '117-2-2')],
   },
@@ -153,20 +153,20 @@ export const conduct = defineQuestions('conduct', [
     ],
     explanation: {
       ja: '16歳以上の人は、小学校入学前の子ども1人を幼児用座席に乗せられます。乗車人数は都道府県ごとに定められています。',
-      en: 'A rider aged 16 or over may carry one preschool child in a child seat. Each prefecture sets its own passenger rules.',
+      en: 'From 16, you may take one child below school age in a child seat. Each prefecture sets its own passenger rules.',
     },
     sources: [SOURCES.kyotoPolice, SOURCES.musashimurayamaCity],
   },
   {
     id: 'carrying-two-children',
     text: {
-      ja: '東京都や京都府で、前後の座席に幼児2人を乗せられる自転車は？',
-      en: 'In Tokyo and Kyoto, which bicycle may carry two small children in seats?',
+      ja: '東京都や京都府で、幼児2人を座席に乗せる自転車に必要なのは？',
+      en: 'In Tokyo and Kyoto, what must a bicycle have to carry two small children in seats?',
     },
-    answer: { ja: '幼児2人同乗用の自転車', en: 'One built to carry two children' },
+    answer: { ja: '専用の車体設計', en: 'A purpose-built design' },
     distractors: [
-      { ja: '電動アシスト自転車すべて', en: 'Any electric-assist bicycle' },
-      { ja: '座席を2つ付けた自転車すべて', en: 'Any bicycle fitted with two seats' },
+      { ja: '電動アシスト機能', en: 'An electric-assist motor' },
+      { ja: '3つ以上の車輪', en: 'At least three wheels' },
     ],
     explanation: {
       ja: '座席を2つ付けるだけでは足りません。2人を乗せるために設計された「幼児2人同乗用自転車」が必要です。',
@@ -177,13 +177,13 @@ export const conduct = defineQuestions('conduct', [
   {
     id: 'carrying-shopping',
     text: {
-      ja: '買い物の荷物の積み方として正しいのは？',
-      en: 'Which is a lawful way to carry your shopping?',
+      ja: '重い買い物袋があります。どう運ぶ？',
+      en: 'You have a heavy bag of shopping. How do you carry it?',
     },
-    answer: { ja: 'かごに安定させて入れる', en: 'Sitting steady in the basket' },
+    answer: { ja: 'かごに入れる', en: 'Set down in the basket' },
     distractors: [
-      { ja: '前が見えない高さまで積む', en: 'Piled so high it blocks your view' },
-      { ja: 'ふらつくほど片側に下げる', en: 'Hung on one side so you wobble' },
+      { ja: '片手で抱える', en: 'Under one arm' },
+      { ja: 'ハンドルの片側にかける', en: 'On one end of the handlebar' },
     ],
     explanation: {
       ja: '視界やハンドル操作を妨げたり、自転車を不安定にしたりする積み方は禁止されています。',

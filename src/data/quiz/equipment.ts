@@ -35,7 +35,7 @@ export const equipment = defineQuestions('equipment', [
   {
     id: 'lights-in-tunnel',
     text: {
-      ja: '昼間でも、50m先が見えない暗いトンネルではライトをつける。',
+      ja: '昼間でも、50m先が見えない暗いトンネルではライトが必要である。',
       en: 'Even by day, you need lights in a tunnel too dark to see 50 metres ahead.',
     },
     isTrue: true,
@@ -84,7 +84,7 @@ export const equipment = defineQuestions('equipment', [
     isTrue: false,
     explanation: {
       ja: 'ブレーキは前輪と後輪の両方に必要です。ブレーキのない競技用自転車では道路を走れません。',
-      en: 'Both the front and the rear wheel need a brake. A brakeless track bike may not be ridden on the road.',
+      en: 'You need two: one on each wheel. A brakeless track bike may not be ridden on the road.',
     },
     sources: [citeLaw('trafficAct', '63-9'), citeLaw('trafficRules', '9-3')],
   },
@@ -126,7 +126,7 @@ export const equipment = defineQuestions('equipment', [
     },
     isTrue: true,
     explanation: {
-      ja: '2023年4月から、すべての年齢で努力義務になりました。同乗する子どもにもかぶらせるよう努めましょう。',
+      ja: '2023年4月から、すべての年齢で努力義務になりました。同乗者にもかぶらせるよう努めましょう。',
       en: 'Since April 2023 the duty covers every age. You should also try to have any passenger wear one.',
     },
     sources: [citeLaw('trafficAct', '63-11')],
@@ -165,7 +165,7 @@ export const equipment = defineQuestions('equipment', [
     id: 'assist-cut-off',
     text: {
       ja: '電動アシスト自転車のアシストがなくなるのは、時速何kmから？',
-      en: 'At what speed must an electric-assist bicycle stop assisting?',
+      en: 'By what speed must an electric-assist bicycle stop assisting?',
     },
     answer: { ja: '時速24km', en: '24 km/h' },
     distractors: [

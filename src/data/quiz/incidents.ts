@@ -8,7 +8,7 @@ export const incidents = defineQuestions('incidents', [
       ja: '歩行者とぶつかり、相手が倒れました。最初にすることは？',
       en: 'You hit a pedestrian, who falls over. What comes first?',
     },
-    answer: { ja: 'すぐに止まって救護する', en: 'Stopping to help them' },
+    answer: { ja: '相手を救護する', en: 'Going to their aid' },
     distractors: [
       { ja: '保険会社に電話する', en: 'Calling your insurer' },
       { ja: '現場の写真を撮る', en: 'Photographing the scene' },
@@ -23,16 +23,16 @@ export const incidents = defineQuestions('incidents', [
     id: 'clearing-the-road',
     text: {
       ja: '事故のけが人を救護しました。自転車は車道に倒れたままです。どうする？',
-      en: 'You have helped the injured, but the bicycles are still lying in the traffic. What next?',
+      en: 'You have helped the injured, but your bicycle is still lying in the traffic. What next?',
     },
-    answer: { ja: '安全な場所へ移す', en: 'Move them somewhere safe' },
+    answer: { ja: '車道の外へ移す', en: 'Move it out of the way of traffic' },
     distractors: [
-      { ja: '警察が来るまで動かさない', en: 'Leave them until the police arrive' },
-      { ja: '置いたまま帰る', en: 'Leave them and go home' },
+      { ja: '警察が来るまで動かさない', en: 'Leave it until the police arrive' },
+      { ja: '保険会社の指示を待つ', en: 'Wait for your insurer’s advice' },
     ],
     explanation: {
       ja: '続く事故を防ぐことも、運転者の義務です。周りの安全を確かめて移動させ、警察に報告しましょう。',
-      en: 'You also have a duty to prevent further danger. Move them when it is safe to do so, and report to the police.',
+      en: 'You also have a duty to prevent further danger. Move it when it is safe to do so, and report to the police.',
     },
     sources: [citeLaw('trafficAct', '72')],
   },
@@ -94,13 +94,13 @@ export const incidents = defineQuestions('incidents', [
       ja: '多くの自治体が条例で加入を義務づけている保険は、何を補償するもの？',
       en: 'Many local governments require cyclists to be insured. What must the policy cover?',
     },
-    answer: { ja: '他人にけがをさせたときの賠償', en: 'Injuries you cause to others' },
+    answer: { ja: '相手のけがの賠償', en: 'Other people’s injuries' },
     distractors: [
       { ja: '自分のけがの治療費', en: 'Your own medical bills' },
-      { ja: '自転車の盗難', en: 'The theft of your bicycle' },
+      { ja: '自転車の盗難被害', en: 'The theft of your bicycle' },
     ],
     explanation: {
-      ja: '求められているのは、他人にけがをさせたときの損害賠償に備える保険です。お住まいの地域の条例を確かめましょう。',
+      ja: '求められているのは、他人にけがをさせたときの損害賠償に備える保険です。自転車に乗る地域の条例を確かめましょう。',
       en: 'The ordinances require liability cover for injuring other people. Check the rule where you ride.',
     },
     sources: [SOURCES.cabinetOffice, SOURCES.okayamaPrefecture],

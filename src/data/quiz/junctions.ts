@@ -98,7 +98,7 @@ export const junctions = defineQuestions('junctions', [
       ja: '正面の信号が赤の点滅です。どうする？',
       en: 'The light ahead is flashing red. What do you do?',
     },
-    answer: { ja: '一時停止して安全を確かめる', en: 'Stop, check, then go' },
+    answer: { ja: '一時停止してから進む', en: 'Stop, then go' },
     distractors: [
       { ja: '止まらず注意して進む', en: 'Ride on with care' },
       { ja: '青に変わるまで待つ', en: 'Wait until it turns green' },
@@ -115,9 +115,9 @@ export const junctions = defineQuestions('junctions', [
       ja: '停止線のかなり手前で、信号が黄色になりました。どうする？',
       en: 'The light turns amber while you are still well short of the line. What do you do?',
     },
-    answer: { ja: '停止線の手前で止まる', en: 'Stop at the line' },
+    answer: { ja: '停止線の手前で止まる', en: 'Stop before the line' },
     distractors: [
-      { ja: '赤になる前に急いで渡る', en: 'Hurry across before the red' },
+      { ja: '徐行して交差点を渡る', en: 'Slow down and cross' },
       { ja: '注意しながらそのまま進む', en: 'Carry on, watching for cars' },
     ],
     explanation: {
@@ -130,7 +130,7 @@ export const junctions = defineQuestions('junctions', [
     id: 'traffic-from-the-left',
     illustration: 'carFromLeft',
     text: {
-      ja: '信号も標識もない、同じ道幅の交差点です。この車が優先である。',
+      ja: '信号も標識もなく道幅も同じ交差点では、図の車が優先である。',
       en: 'These roads are equally wide, with no traffic lights or signs. The car has priority.',
     },
     isTrue: true,

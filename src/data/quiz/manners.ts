@@ -54,7 +54,7 @@ export const manners = defineQuestions('manners', [
     },
     answer: { ja: '手前で止まって道を譲る', en: 'Stop and let them cross' },
     distractors: [
-      { ja: '渡り始める前に通り抜ける', en: 'Get past before they step out' },
+      { ja: '徐行しながら先に通り抜ける', en: 'Go first, but very slowly' },
       { ja: 'ベルを鳴らして進む', en: 'Ring your bell and ride on' },
     ],
     explanation: {
@@ -67,7 +67,7 @@ export const manners = defineQuestions('manners', [
     id: 'car-halted-at-crossing',
     illustration: 'carAtCrossing',
     text: {
-      ja: '信号のない横断歩道の手前で車が止まっています。徐行すれば、止まらずに横を通ってよい。',
+      ja: '信号のない横断歩道の手前で止まっている車の横は、徐行すれば止まらずに通ってよい。',
       en: 'A car has halted at a crossing with no traffic lights. You may pass it without stopping if you go slowly.',
     },
     isTrue: false,
@@ -99,11 +99,11 @@ export const manners = defineQuestions('manners', [
     answer: { ja: '一時停止か徐行をする', en: 'Stop, or go very slowly' },
     distractors: [
       { ja: 'ベルを鳴らして知らせる', en: 'Ring your bell to warn them' },
-      { ja: 'すばやく横を通り抜ける', en: 'Pass them as fast as you can' },
+      { ja: '声をかけ、同じ速さで通る', en: 'Call out and keep your speed' },
     ],
     explanation: {
       ja: '通行を妨げないよう、一時停止か徐行をします。車いすの人や盲導犬を連れた人、ひとりで歩く子どもにも同じです。',
-      en: 'Stop or slow right down so that they can walk freely. Do the same for wheelchair users, guide dogs and children on their own.',
+      en: 'Stop or slow right down so that they can walk freely. Do the same for people with a wheelchair or a guide dog, and children on their own.',
     },
     sources: [citeLaw('trafficAct', '71')],
   },
@@ -128,8 +128,11 @@ export const manners = defineQuestions('manners', [
     },
     answer: { ja: '交差点を避け、左に寄って止まる', en: 'Stop on the left, clear of the junction' },
     distractors: [
-      { ja: '交差点の中ですぐに止まる', en: 'Stop in the middle of the junction' },
-      { ja: '青信号ならそのまま進む', en: 'Carry on if your light is green' },
+      { ja: '交差点の中でも、その場で止まる', en: 'Stop where you are, even in the junction' },
+      {
+        ja: '青信号なら、左に寄って徐行する',
+        en: 'Keep left and go slowly if your light is green',
+      },
     ],
     explanation: {
       ja: '交差点やその近くでは、交差点を避けて左に寄り、一時停止します。それ以外の場所でも、左に寄って道を譲ります。',
@@ -182,10 +185,10 @@ export const manners = defineQuestions('manners', [
       ja: '歩道のない狭い道で、歩行者との間隔を十分にとれません。どう通る？',
       en: 'On a narrow street with no pavement, you cannot give a pedestrian much room. How do you pass?',
     },
-    answer: { ja: '徐行して通る', en: 'Very slowly' },
+    answer: { ja: '徐行して通る', en: 'Slowly enough to stop at once' },
     distractors: [
       { ja: 'ベルを鳴らして通る', en: 'While ringing your bell' },
-      { ja: '速度を上げて通る', en: 'As quickly as you can' },
+      { ja: '声をかけ、同じ速さで通る', en: 'At your usual speed, calling out' },
     ],
     explanation: {
       ja: '歩行者のそばを通るときは、安全な間隔をあけるか、徐行しなければなりません。',
@@ -200,10 +203,10 @@ export const manners = defineQuestions('manners', [
       ja: '前を走る人のこの合図の意味は？',
       en: 'What is the rider in front of you signalling?',
     },
-    answer: { ja: '徐行か停止をする', en: 'Slowing or stopping' },
+    answer: { ja: '停止する', en: 'A stop' },
     distractors: [
-      { ja: '右折する', en: 'Turning right' },
-      { ja: '左折する', en: 'Turning left' },
+      { ja: '右折する', en: 'A right turn' },
+      { ja: '左折する', en: 'A left turn' },
     ],
     explanation: {
       ja: '腕を斜め下に伸ばすのは、徐行や停止の合図です。後ろの人に早めに知らせましょう。',

@@ -25,7 +25,7 @@ export const roads = defineQuestions('roads', [
     isTrue: false,
     explanation: {
       ja: '道路の右側を走る「逆走」は、車がいなくても違反です。道路の左端に寄って走りましょう。',
-      en: 'Riding on the right is an offence even on an empty road. Keep near the left edge.',
+      en: 'Even an empty road does not make the right-hand side legal. Keep near the left edge.',
     },
     sources: [citeLaw('trafficAct', '17', '18')],
   },
@@ -67,7 +67,7 @@ export const roads = defineQuestions('roads', [
   {
     id: 'pavement-at-roadworks',
     text: {
-      ja: '道路工事で車道を安全に走れないときは、歩道を通行できる。',
+      ja: '道路工事で車道を安全に走れないときは、歩道を走ってもよい。',
       en: 'You may use the pavement when roadworks make the road unsafe to ride on.',
     },
     isTrue: true,
@@ -93,13 +93,13 @@ export const roads = defineQuestions('roads', [
   {
     id: 'roadside-strip-on-the-right',
     text: {
-      ja: '白線の外側の路側帯なら、道路の右側のものを走ってもよい。',
+      ja: '路側帯（白線の外側）の中なら、道路の右側を走ってもよい。',
       en: 'You may ride along the right of a street if you stay in the strip beyond the white edge line.',
     },
     isTrue: false,
     explanation: {
       ja: '通行できるのは、道路の左側の路側帯だけです。歩行者の妨げにならないように走りましょう。',
-      en: 'Only the roadside strip on the left is open to bicycles, and you must not get in the way of pedestrians there.',
+      en: 'Bicycles may use that strip only on the left of the street, and must not get in the way of pedestrians there.',
     },
     sources: [citeLaw('trafficAct', '17-3')],
   },
@@ -116,7 +116,7 @@ export const roads = defineQuestions('roads', [
     ],
     explanation: {
       ja: '車線（車両通行帯）のある道路では、自転車はいちばん左の車線を走ります。',
-      en: 'On a road with marked lanes, bicycles use the leftmost one.',
+      en: 'However many lanes are marked, bicycles keep to the one furthest left.',
     },
     sources: [citeLaw('trafficAct', '20')],
   },
@@ -124,12 +124,12 @@ export const roads = defineQuestions('roads', [
     id: 'cycle-track-optional',
     text: {
       ja: '縁石や柵で区切られた自転車道があっても、普通自転車は車道と好きなほうを選べる。',
-      en: 'Beside a separated cycle track, a standard bicycle may freely choose the road instead.',
+      en: 'Where a kerb or fence marks off a cycle track, you may still choose to ride a standard bicycle on the road.',
     },
     isTrue: false,
     explanation: {
       ja: '自転車道があるところでは、やむを得ない場合を除き、普通自転車は自転車道を通行しなければなりません。',
-      en: 'Where there is a separated cycle track, a standard bicycle must use it unless that is impracticable.',
+      en: 'The track is compulsory for standard bicycles. Leave it only when you have no choice.',
     },
     sources: [citeLaw('trafficAct', '63-3')],
   },

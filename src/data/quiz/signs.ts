@@ -16,7 +16,7 @@ export const signs = defineQuestions('signs', [
     ],
     explanation: {
       ja: '停止線の直前で、線がなければ交差点の直前で止まります。減速だけでは違反で、反則金は5,000円です。',
-      en: 'Stop just before the line, or before the junction if there is no line. Only slowing down is a ¥5,000 ticket.',
+      en: 'Halt at the line or, if none is painted, at the edge of the junction. Rolling through slowly is a ¥5,000 ticket.',
     },
     sources: [citeLaw('trafficAct', '43'), SOURCES.ticketTable],
   },
@@ -27,10 +27,10 @@ export const signs = defineQuestions('signs', [
       ja: 'この標識が求めているのは、どんな速さ？',
       en: 'What speed does this sign call for?',
     },
-    answer: { ja: 'すぐに止まれる速さ', en: 'One at which you can stop at once' },
+    answer: { ja: 'すぐに止まれる速さ', en: 'Slow enough to stop at once' },
     distractors: [
-      { ja: '時速20km以下', en: 'Anything up to 20 km/h' },
-      { ja: '制限速度の半分', en: 'Half of the road’s speed limit' },
+      { ja: '時速20km以下の速さ', en: 'Anything up to 20 km/h' },
+      { ja: '制限速度の半分の速さ', en: 'Half of the road’s speed limit' },
     ],
     explanation: {
       ja: '徐行とは、ただちに停止できる速度で進むことです。法律に時速何kmという決まりはありません。',
@@ -58,7 +58,7 @@ export const signs = defineQuestions('signs', [
     text: { ja: 'この標識の意味は？', en: 'What does this sign mean?' },
     answer: { ja: '自転車は通行できない', en: 'No cycling' },
     distractors: [
-      { ja: '自転車を止めてはいけない', en: 'No bicycle parking' },
+      { ja: '駐輪してはいけない', en: 'No bicycle parking' },
       { ja: '自転車だけが通行できる', en: 'Bicycles only' },
     ],
     explanation: {
@@ -71,13 +71,13 @@ export const signs = defineQuestions('signs', [
     id: 'shared-path-sign',
     illustration: 'sharedPathSign',
     text: {
-      ja: 'この標識がある歩道は、大人も普通自転車で通行できる。',
+      ja: 'この標識がある歩道は、大人が普通自転車で走ってもよい。',
       en: 'An adult may ride a standard bicycle on a pavement with this sign.',
     },
     isTrue: true,
     explanation: {
       ja: '年齢にかかわらず通行できます。車道寄りを徐行し、歩行者の妨げになるときは一時停止しましょう。',
-      en: 'It opens the pavement to riders of any age. Go slowly on the road side, and stop rather than get in a pedestrian’s way.',
+      en: 'It opens the pavement to riders of any age. Go slowly on the half nearer the road, and stop rather than get in a pedestrian’s way.',
     },
     sources: [citeLaw('trafficAct', '63-4'), SOURCES.signOrder],
   },
@@ -180,14 +180,14 @@ export const signs = defineQuestions('signs', [
       ja: 'この標識の先の踏切には信号機がなく、警報も鳴っていません。どうする？',
       en: 'The crossing beyond this sign has no traffic light, and its alarm is silent. What do you do?',
     },
-    answer: { ja: '手前で止まって確かめる', en: 'Stop and check, then cross' },
+    answer: { ja: '手前で一度止まる', en: 'Stop first, then cross' },
     distractors: [
       { ja: '徐行しながら渡る', en: 'Cross slowly without stopping' },
-      { ja: '速度を上げて渡る', en: 'Speed up to clear it quickly' },
+      { ja: '前の車に続いてそのまま渡る', en: 'Follow the car ahead across' },
     ],
     explanation: {
       ja: '警報が鳴っていなくても、踏切の直前で止まって安全を確かめます。信号機に従って進むときだけが例外です。',
-      en: 'Stop and check before a level crossing even when it is quiet. The only exception is when you follow a traffic light there.',
+      en: 'Even a quiet level crossing means stopping to look and listen. The only exception is when you follow a traffic light there.',
     },
     sources: [citeLaw('trafficAct', '33')],
   },

@@ -138,13 +138,13 @@ export const tickets = defineQuestions('tickets', [
   {
     id: 'pavement-warning',
     text: {
-      ja: '歩道を走っただけで、必ず青切符が交付される。',
-      en: 'Simply riding on a pavement always brings a blue ticket.',
+      ja: '歩道を走っただけでも、警告なしで青切符が交付されるのが原則である。',
+      en: 'Simply riding on a pavement normally brings a blue ticket, with no warning first.',
     },
     isTrue: false,
     explanation: {
       ja: '例外に当たらない歩道通行は違反ですが、それだけなら通常は指導警告です。歩行者を危険にさらしたり、警告に従わなかったりすると青切符の対象になります。',
-      en: 'Without an exception it is an offence, but on its own it normally brings a warning. Endangering pedestrians or ignoring the warning brings a ticket.',
+      en: 'Where it is not allowed it is an offence, but the police normally just warn you. Ride on regardless, or put people at risk, and you can be ticketed.',
     },
     sources: [SOURCES.torideCity],
   },
@@ -152,7 +152,7 @@ export const tickets = defineQuestions('tickets', [
     id: 'rider-course-trigger',
     text: {
       ja: '自転車運転者講習を命じられるのは、3年以内に危険行為を何回以上したとき？',
-      en: 'What is the fewest dangerous offences in three years that can get you ordered on a safety course?',
+      en: 'How many dangerous offences in three years does it take to be ordered on a safety course?',
     },
     answer: { ja: '2回', en: 'Two' },
     distractors: [

@@ -41,8 +41,8 @@ export const trivia = defineQuestions('trivia', [
     text: { ja: 'TSマークの「TS」は何の略？', en: 'What does the “TS” of the TS mark stand for?' },
     answer: { ja: 'Traffic Safety', en: 'Traffic Safety' },
     distractors: [
-      { ja: 'Tokyo Standard', en: 'Tokyo Standard' },
-      { ja: 'Tested Steel', en: 'Tested Steel' },
+      { ja: 'Technical Standard', en: 'Technical Standard' },
+      { ja: 'Tested Safe', en: 'Tested Safe' },
     ],
     explanation: {
       ja: '「交通安全」の意味です。自転車安全整備士が点検した普通自転車に貼られ、保険が付きます。',
@@ -77,7 +77,7 @@ export const trivia = defineQuestions('trivia', [
     ],
     explanation: {
       ja: '普通自転車は長さ190cm、幅60cm以内です。これを超える自転車には、歩道を通行できる例外が適用されません。',
-      en: 'It is at most 190 cm long and 60 cm wide. The exceptions that allow pavement riding do not apply to larger bicycles.',
+      en: 'The limits are 60 cm in width and 190 cm in length. The exceptions that allow pavement riding do not apply to larger bicycles.',
     },
     sources: [citeLaw('trafficRules', '9-2-2')],
   },
@@ -159,7 +159,7 @@ export const trivia = defineQuestions('trivia', [
     isTrue: true,
     explanation: {
       ja: '65%が無施錠で、約35%は自宅での被害でした。警察は、鍵を2つかける「ツーロック」をすすめています。',
-      en: '65% were unlocked, and about 35% were taken from homes. The police advise using two locks.',
+      en: 'The figure was 65%, and about 35% of thefts happened at home. The police recommend a second lock.',
     },
     sources: [SOURCES.aichiPolice],
   },
@@ -167,12 +167,12 @@ export const trivia = defineQuestions('trivia', [
     id: 'e-scooter-age',
     text: {
       ja: '電動キックボード（特定小型原付）は、自転車と同じく何歳でも運転できる。',
-      en: 'Like a bicycle, an electric scooter may be ridden on the road at any age.',
+      en: 'Like a bicycle, a stand-on e-scooter may be ridden on the road at any age.',
     },
     isTrue: false,
     explanation: {
       ja: '特定小型原動機付自転車は自転車とは別の区分で、16歳未満の人は運転できません。',
-      en: 'Electric scooters are not bicycles in law, and nobody under 16 may ride one.',
+      en: 'E-scooters are not bicycles in law, and nobody under 16 may ride one.',
     },
     sources: [citeLaw('trafficAct', '64-2')],
   },
@@ -185,7 +185,7 @@ export const trivia = defineQuestions('trivia', [
     isTrue: false,
     explanation: {
       ja: '自転車は高速道路に入れません。地図アプリは、自転車か徒歩のルートに設定しましょう。',
-      en: 'Bicycles may not enter an expressway at all. Make sure that your map app is not giving you a driving route.',
+      en: 'Bicycles may not enter an expressway at all. Set your map app to cycling or walking directions.',
     },
     sources: [citeLaw('expresswayAct', '17')],
   },

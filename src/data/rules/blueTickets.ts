@@ -32,7 +32,7 @@ export const BLUE_TICKETS: readonly BlueTicket[] = [
   },
   {
     id: 'speeding',
-    title: { ja: '速度超過（30km/h未満）', en: 'Speeding by under 30 km/h' },
+    title: { ja: '速度超過（超過が30km/h未満）', en: 'Speeding (less than 30 km/h over)' },
     officialName: '速度超過',
     amountYen: 6000,
     maxAmountYen: 12_000,
@@ -57,7 +57,7 @@ export const BLUE_TICKETS: readonly BlueTicket[] = [
   },
   {
     id: 'pavement',
-    title: { ja: '通行できない歩道を走る', en: 'Riding on a pavement without an exception' },
+    title: { ja: '通行できない歩道を走る', en: 'Riding on a pavement where not allowed' },
     officialName: '通行区分違反',
     amountYen: 6000,
     source: citeLaw('trafficAct', '17'),

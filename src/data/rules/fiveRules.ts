@@ -10,7 +10,7 @@ export const FIVE_RULES: readonly Rule[] = [
     },
     detail: {
       ja: '歩道を通れるのは、標識があるとき、13歳未満・70歳以上や一定の障害がある人、安全のためやむを得ないとき。車道寄りを徐行します。',
-      en: 'The pavement is an exception: where a sign allows it, if you are under 13, 70 or over or have certain disabilities, or when safety leaves no choice. Go slowly, on the road side.',
+      en: 'The pavement is an exception: where a sign allows it, if you are under 13, 70 or over or have certain disabilities, or when safety leaves no choice. Go slowly, on the half nearer the road.',
     },
     keywords: 'しゃどう ほどう ひだりがわ ほこうしゃ 逆走 ぎゃくそう sidewalk',
   },
@@ -40,7 +40,7 @@ export const FIVE_RULES: readonly Rule[] = [
     title: { ja: '飲酒運転は禁止', en: 'Never drink and ride' },
     detail: {
       ja: '少しでも飲んだら乗れません。飲んだ人に自転車を貸すことも禁止です。',
-      en: 'Any amount of alcohol rules out riding. Lending a bicycle to a drinker is prohibited too.',
+      en: 'Any amount of alcohol rules out riding. Nor may you lend a bicycle to someone who has been drinking.',
     },
     keywords: 'いんしゅうんてん お酒 おさけ アルコール drunk beer',
   },
@@ -49,7 +49,7 @@ export const FIVE_RULES: readonly Rule[] = [
     title: { ja: 'ヘルメットを着用', en: 'Wear a helmet' },
     detail: {
       ja: 'すべての年齢で努力義務です。罰則はありません。',
-      en: 'Riders of every age have a duty to make the effort. There is no penalty.',
+      en: 'The law asks riders of all ages to make the effort, but sets no penalty.',
     },
     keywords: 'どりょくぎむ ちゃくよう helmets',
   },
