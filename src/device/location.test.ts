@@ -1,3 +1,4 @@
+import { BackgroundTimerModule } from '@modules/background-timer';
 import * as ExpoLocation from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { PermissionsAndroid, Platform } from 'react-native';
@@ -5,17 +6,22 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { createFakeLifecycle } from '../../dev/fakes/lifecycle';
 import { createDeviceLocation, defineLocationTask } from './location';
 
+jest.mock('@modules/background-timer', () => ({
+  BackgroundTimerModule: { start: jest.fn(), stop: jest.fn(), addListener: jest.fn() },
+}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   hasServicesEnabledAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
 
 const NOTIFICATION = { title: 'Title', body: 'Body' };
+const REPEATABLE_DENIAL = { status: 'denied', granted: false, canAskAgain: true };
 
 let lifecycle;
 let location;
@@ -32,7 +38,7 @@ beforeEach(() => {
 describe('getAccess', () => {
   it.each([
     ['undetermined', { status: 'undetermined', granted: false }],
-    ['denied', { status: 'denied', granted: false }],
+    ['denied', { status: 'denied', granted: false, canAskAgain: false }],
     ['approximate', { status: 'granted', granted: true, android: { accuracy: 'coarse' } }],
     ['approximate', { status: 'granted', granted: true, ios: { accuracy: 'reduced' } }],
     ['granted', { status: 'granted', granted: true, android: { accuracy: 'fine' } }],
@@ -41,6 +47,21 @@ describe('getAccess', () => {
     ExpoLocation.getForegroundPermissionsAsync.mockResolvedValue(permission);
 
     expect(await location.getAccess()).toBe(expected);
+  });
+
+  it('is undetermined after a one-time grant has expired', async () => {
+    ExpoLocation.getForegroundPermissionsAsync.mockResolvedValue(REPEATABLE_DENIAL);
+
+    expect(await location.getAccess()).toBe('undetermined');
+  });
+
+  it('stays denied after the rider refuses the prompt', async () => {
+    ExpoLocation.getForegroundPermissionsAsync.mockResolvedValue(REPEATABLE_DENIAL);
+    ExpoLocation.requestForegroundPermissionsAsync.mockResolvedValue(REPEATABLE_DENIAL);
+
+    await location.requestAccess();
+
+    expect(await location.getAccess()).toBe('denied');
   });
 
   it('is disabled while location is off', async () => {
@@ -88,6 +109,40 @@ it('stopTracking resolves when the task is not registered', async () => {
   ExpoLocation.stopLocationUpdatesAsync.mockRejectedValue(new Error('Task not found'));
 
   await expect(location.stopTracking()).resolves.toBeUndefined();
+});
+
+describe('the background timer', () => {
+  it('starts with tracking', async () => {
+    await location.startTracking(NOTIFICATION);
+
+    expect(BackgroundTimerModule.start).toHaveBeenCalledWith(2000);
+  });
+
+  it('does not start when tracking fails to start', async () => {
+    ExpoLocation.startLocationUpdatesAsync.mockRejectedValueOnce(new Error('Not allowed'));
+
+    await expect(location.startTracking(NOTIFICATION)).rejects.toThrow('Not allowed');
+
+    expect(BackgroundTimerModule.start).not.toHaveBeenCalled();
+  });
+
+  it('stops even when the task is not registered', async () => {
+    ExpoLocation.stopLocationUpdatesAsync.mockRejectedValue(new Error('Task not found'));
+
+    await location.stopTracking();
+
+    expect(BackgroundTimerModule.stop).toHaveBeenCalled();
+  });
+
+  it('delivers an empty batch on each tick', () => {
+    const handleFixes = jest.fn();
+    defineLocationTask(handleFixes);
+    const [, emitTick] = BackgroundTimerModule.addListener.mock.calls[0];
+
+    emitTick();
+
+    expect(handleFixes.mock.calls).toEqual([[[]]]);
+  });
 });
 
 it('getCurrentFix resolves to null after its timeout', async () => {

@@ -1,3 +1,4 @@
+import { BackgroundTimerModule } from '@modules/background-timer';
 import { withTimeout } from 'es-toolkit/promise';
 import * as ExpoLocation from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
@@ -10,6 +11,7 @@ import { colors } from '@/theme/tokens';
 
 const LOCATION_TASK_NAME = 'chirin-ride-location';
 const CURRENT_FIX_TIMEOUT_MS = 15_000;
+const TICK_INTERVAL_MS = 2000;
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 
 type TaskData = { locations?: ExpoLocation.LocationObject[] } | null;
@@ -31,6 +33,9 @@ export function defineLocationTask(handleFixes: (fixes: Fix[]) => Promise<void>)
   TaskManager.defineTask<TaskData>(LOCATION_TASK_NAME, ({ data }) =>
     handleFixes((data?.locations ?? []).map(toFix)),
   );
+  // Android pauses JavaScript timers while the screen is locked, and without fixes the task does
+  // not run. An empty batch on each tick lets the handler detect that GPS is lost.
+  BackgroundTimerModule?.addListener('onTick', () => void handleFixes([]));
 }
 
 async function toAccess(
@@ -78,7 +83,28 @@ function waitForForeground(lifecycle: Lifecycle): Promise<void> {
   });
 }
 
+async function stopTracking(): Promise<void> {
+  await BackgroundTimerModule?.stop();
+  // The call rejects when the task is not registered, which is the requested state.
+  await ExpoLocation.stopLocationUpdatesAsync(LOCATION_TASK_NAME).catch(() => undefined);
+}
+
 export function createDeviceLocation(lifecycle: Lifecycle): Location {
+  let hasRequestedAccess = false;
+
+  async function getAccess(): Promise<LocationAccess> {
+    const permission = await ExpoLocation.getForegroundPermissionsAsync();
+    const access = await toAccess(permission);
+    // Android ends the process when an "Only this time" grant expires, and then reports "denied".
+    const canPromptAgain = access === 'denied' && permission.canAskAgain && !hasRequestedAccess;
+    return canPromptAgain ? 'undetermined' : access;
+  }
+
+  async function requestAccess(): Promise<LocationAccess> {
+    hasRequestedAccess = true;
+    return toAccess(await ExpoLocation.requestForegroundPermissionsAsync());
+  }
+
   async function startTracking(notification: TrackingNotification): Promise<void> {
     await requestNotificationPermission();
     // Android refuses to start the service until a permission dialog has fully closed.
@@ -97,15 +123,8 @@ export function createDeviceLocation(lifecycle: Lifecycle): Location {
         killServiceOnDestroy: true,
       },
     });
+    await BackgroundTimerModule?.start(TICK_INTERVAL_MS);
   }
 
-  return {
-    getAccess: async () => toAccess(await ExpoLocation.getForegroundPermissionsAsync()),
-    requestAccess: async () => toAccess(await ExpoLocation.requestForegroundPermissionsAsync()),
-    getCurrentFix,
-    startTracking,
-    // The call rejects when the task is not registered, which is the requested state.
-    stopTracking: () =>
-      ExpoLocation.stopLocationUpdatesAsync(LOCATION_TASK_NAME).catch(() => undefined),
-  };
+  return { getAccess, requestAccess, getCurrentFix, startTracking, stopTracking };
 }
