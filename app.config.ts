@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+import {
+  type ConfigPlugin,
+  withAndroidManifest,
+  withGradleProperties,
+  withInfoPlist,
+} from 'expo/config-plugins';
 
 import englishTexts from './locales/en.json';
 import { version } from './package.json';
@@ -18,6 +23,28 @@ const withDatabaseSize: ConfigPlugin = (config) =>
     );
     gradleConfig.modResults = [...otherItems, { type: 'property', key, value: '64' }];
     return gradleConfig;
+  });
+
+/** expo-image-picker needs WRITE_EXTERNAL_STORAGE for the camera, but only up to API level 28. */
+const withStoragePermissionLimit: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifestConfig) => {
+    const permission = manifestConfig.modResults.manifest['uses-permission']?.find(
+      ({ $ }) => $['android:name'] === 'android.permission.WRITE_EXTERNAL_STORAGE',
+    );
+    if (permission) {
+      Object.assign(permission.$, {
+        'android:maxSdkVersion': '28',
+        'tools:replace': 'android:maxSdkVersion',
+      });
+    }
+    return manifestConfig;
+  });
+
+/** Drops the `fetch` mode that expo-task-manager adds: App Review rejects unused modes. */
+const withBackgroundModes: ConfigPlugin = (config) =>
+  withInfoPlist(config, (plistConfig) => {
+    plistConfig.modResults.UIBackgroundModes = ['audio', 'location'];
+    return plistConfig;
   });
 
 const permissionTexts = englishTexts.ios;
@@ -54,12 +81,14 @@ const config: ExpoConfig = {
       'android.permission.VIBRATE',
     ],
     blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_SETTINGS',
     ],
   },
   plugins: [
-    'expo-router',
+    // Otherwise chirin://_sitemap opens the router's debugging screen in a release build.
+    ['expo-router', { sitemap: false }],
     '@rnmapbox/maps',
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     [
@@ -100,4 +129,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withDatabaseSize(config);
+export default withBackgroundModes(withStoragePermissionLimit(withDatabaseSize(config)));

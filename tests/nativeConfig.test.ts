@@ -12,8 +12,8 @@ function runExpoTool(toolArguments) {
   );
 }
 
-const { ios, android } = runExpoTool(['expo', 'config', '--type', 'introspect'])._internal
-  .modResults;
+const config = runExpoTool(['expo', 'config', '--type', 'introspect']);
+const { ios, android } = config._internal.modResults;
 
 describe('Android', () => {
   function getPermissions(isBlocked) {
@@ -32,8 +32,20 @@ describe('Android', () => {
     expect(getPermissions(false)).toContain(permission);
   });
 
-  it.each(['RECORD_AUDIO', 'WRITE_SETTINGS', 'SYSTEM_ALERT_WINDOW'])('blocks %s', (permission) => {
-    expect(getPermissions(true)).toContain(permission);
+  it.each(['RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'WRITE_SETTINGS', 'SYSTEM_ALERT_WINDOW'])(
+    'blocks %s',
+    (permission) => {
+      expect(getPermissions(true)).toContain(permission);
+    },
+  );
+
+  it('declares WRITE_EXTERNAL_STORAGE only up to API level 28', () => {
+    expect(android.manifest.manifest['uses-permission']).toContainEqual({
+      $: expect.objectContaining({
+        'android:name': 'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android:maxSdkVersion': '28',
+      }),
+    });
   });
 
   it('does not declare background location', () => {
@@ -54,8 +66,8 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  it('runs location and audio in the background', () => {
-    expect(ios.infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(['location', 'audio']));
+  it('runs only audio and location in the background', () => {
+    expect(ios.infoPlist.UIBackgroundModes).toEqual(['audio', 'location']);
   });
 
   it('has a motion usage text', () => {
@@ -75,8 +87,15 @@ describe('iOS', () => {
   });
 });
 
-it.each(['apple', 'android'])('links the thermal-state module on %s', (platform) => {
+it('has no sitemap route', () => {
+  expect(config.extra.router.sitemap).toBe(false);
+});
+
+it.each([
+  ['apple', ['thermal-state']],
+  ['android', ['thermal-state', 'background-timer']],
+])('links the local modules on %s', (platform, moduleNames) => {
   const { modules } = runExpoTool(['expo-modules-autolinking', 'resolve', '--platform', platform]);
 
-  expect(modules.map((module) => module.packageName)).toContain('thermal-state');
+  expect(modules.map((module) => module.packageName)).toEqual(expect.arrayContaining(moduleNames));
 });
