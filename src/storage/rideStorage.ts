@@ -1,7 +1,7 @@
 import { type Ride, rideSchema, type TrackPoint } from '@/logic/ride';
 
 import { DAMAGED_KEY_PREFIX, type Database } from './database';
-import { removeAtomically } from './pendingRemoval';
+import { completeRemoval, removeAtomically } from './pendingRemoval';
 import { createRecordStorage } from './recordStorage';
 import { decodeTrack, encodedTrackSchema, encodeTrack } from './trackCodec';
 
@@ -43,6 +43,8 @@ export function createRideStorage(database: Database): RideStorage {
       return track && decodeTrack(track);
     },
     async save(ride, track) {
+      // A failed removal can still list this ride, if the rider went on to continue it.
+      await completeRemoval(database);
       await database.write(TRACK_KEY_PREFIX + ride.id, encodeTrack(limitPointCount(track)));
       await records.save(ride);
     },

@@ -40,22 +40,30 @@ export function createRideCompletionStore(
   }));
 
   const enqueueRetry = createSerialQueue();
+  let lastAddedCheckpoint: Checkpoint | null = null;
 
   async function setInterruptedRideId(rideId: string | null): Promise<void> {
     await (rideId ? interruptionStorage.save(rideId) : interruptionStorage.remove());
     store.setState({ interruptedRideId: rideId });
   }
 
-  /** Idempotent. The checkpoint is written first, so the next launch completes a partial save. */
+  /** The checkpoint is written first, so the next launch completes a partial save. */
+  async function addToHistory(checkpoint: Checkpoint): Promise<void> {
+    await storage.saveCheckpoint(checkpoint);
+    const { ride, track } = await storage.loadRide(checkpoint);
+    await history.add(ride, track);
+    await setInterruptedRideId(ride.status === 'interrupted' ? ride.id : null);
+    lastAddedCheckpoint = checkpoint;
+  }
+
+  /** Idempotent. */
   async function saveRide(checkpoint: Checkpoint): Promise<string | null> {
     try {
-      await storage.saveCheckpoint(checkpoint);
-      const { ride, track } = await storage.loadRide(checkpoint);
-      await history.add(ride, track);
-      await setInterruptedRideId(ride.status === 'interrupted' ? ride.id : null);
+      // A failed `clear` can have removed chunks, so adding the ride again would cut its track.
+      if (checkpoint !== lastAddedCheckpoint) await addToHistory(checkpoint);
       await storage.clear();
       store.setState({ unsavedRide: null });
-      return ride.id;
+      return checkpoint.summary.id;
     } catch {
       store.setState({ unsavedRide: checkpoint });
       return null;

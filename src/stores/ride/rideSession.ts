@@ -76,7 +76,7 @@ export function createRideSession(
   }
 
   async function saveCheckpoint(): Promise<void> {
-    lastCheckpointMs = getRideTimeMs(recording.timeline, clock.now());
+    const checkpointMs = getRideTimeMs(recording.timeline, clock.now());
     const { log } = recording;
     if (log.points.length + log.events.length >= CHUNK_ENTRY_COUNT) {
       await storage.saveChunk(chunkCount, log);
@@ -84,6 +84,8 @@ export function createRideSession(
       recording = { ...recording, log: EMPTY_LOG };
     }
     await storage.saveCheckpoint(createCheckpoint('background'));
+    // After a failure the checkpoint stays due, so the next fix retries it.
+    lastCheckpointMs = checkpointMs;
   }
 
   return {
