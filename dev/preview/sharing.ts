@@ -4,13 +4,10 @@ import { createDeviceSharing } from '@/device/sharing';
 import type { TextFile } from '@/services/sharing';
 
 import { createFakeSharing, type FakeSharing } from '../fakes/sharing';
+import { downloadBlob } from './downloadBlob';
 
 function downloadTextFile({ fileName, mimeType, text }: TextFile): void {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-  link.download = fileName;
-  link.click();
-  URL.revokeObjectURL(link.href);
+  downloadBlob(fileName, new Blob([text], { type: mimeType }));
 }
 
 /** Downloads the file in a browser, and opens the real share sheet on a phone. */

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { noop, once } from 'es-toolkit/function';
 import type { i18n as I18n } from 'i18next';
 
 import { createI18n } from '@/i18n/createI18n';
@@ -6,9 +6,11 @@ import { resolveSystemLanguage } from '@/logic/language';
 import type { Services } from '@/services';
 import { createDatabase } from '@/storage/database';
 import { migrateDatabase } from '@/storage/migrations';
-import { completeRemoval } from '@/storage/pendingRemoval';
 
 import { type AlarmStore, createAlarmStore } from './alarmStore';
+import { createExportStore, type ExportStore } from './backup/exportStore';
+import { createPhoneData } from './backup/phoneData';
+import { createRestoreStore, type RestoreStore } from './backup/restoreStore';
 import { type BikeStore, createBikeStore } from './bikeStore';
 import { type CheckStore, createCheckStore } from './checkStore';
 import { createDialogStore, type DialogStore } from './dialogStore';
@@ -21,6 +23,7 @@ import { createRideRecorder, type RideRecorder } from './ride/rideRecorder';
 import { createRideHistoryStore, type RideHistoryStore } from './rideHistoryStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createShopStore, type ShopStore } from './shopStore';
+import { createStorageUsageStore, type StorageUsageStore } from './storageUsageStore';
 import type { StoreContext } from './storeContext';
 import { createWriteQueue } from './writeQueue';
 
@@ -39,7 +42,22 @@ export type Stores = {
   checks: CheckStore;
   shops: ShopStore;
   quiz: QuizStore;
+  backupExport: ExportStore;
+  backupRestore: RestoreStore;
+  storageUsage: StorageUsageStore;
 };
+
+/** Syncs on a save and not on a load, because a restored bike can be older than an incident's copy. */
+function withIncidentSync(bikes: BikeStore, incidents: IncidentStore): BikeStore {
+  return {
+    ...bikes,
+    async save(bike) {
+      const isSaved = await bikes.save(bike);
+      if (isSaved) incidents.syncBikes([bike]);
+      return isSaved;
+    },
+  };
+}
 
 /** Builds the app's state outside React, so that the location task can run with no screen. */
 export function createStores(services: Services): Stores {
@@ -69,27 +87,28 @@ export function createStores(services: Services): Stores {
     rideCompletion,
   });
   const alarm = createAlarmStore(context);
-  const bikes = createBikeStore(context);
   const incidents = createIncidentStore(context);
+  const bikes = withIncidentSync(createBikeStore(context), incidents);
   const checks = createCheckStore(context);
   const shops = createShopStore(context);
   const quiz = createQuizStore(context);
-
-  bikes.subscribe(({ records }) => incidents.syncBikes(records));
+  const phoneData = createPhoneData(context, {
+    settings,
+    rideHistory,
+    bikes,
+    incidents,
+    checks,
+    quiz,
+  });
+  const backupExport = createExportStore(context, phoneData);
+  const backupRestore = createRestoreStore(context, { phoneData, rideRecorder, rideCompletion });
+  const storageUsage = createStorageUsageStore(context);
 
   const launch = createLaunchStore(async () => {
     await migrateDatabase(database);
-    await completeRemoval(database);
-    // Settings load first, because they select the language of any later message.
-    await settings.load();
-    await Promise.all([
-      locationAccess.refresh(),
-      rideHistory.load().then(rideCompletion.load),
-      bikes.load(),
-      incidents.load(),
-      checks.load(),
-      quiz.load(),
-    ]);
+    await Promise.all([locationAccess.refresh(), phoneData.load().then(rideCompletion.load)]);
+    // The next launch retries a failed sweep.
+    await phoneData.removeOrphanedPhotos().catch(noop);
   });
 
   return {
@@ -107,5 +126,8 @@ export function createStores(services: Services): Stores {
     checks,
     shops,
     quiz,
+    backupExport,
+    backupRestore,
+    storageUsage,
   };
 }
