@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const backup: Translation<typeof english> = {
   title: 'バックアップと復元',
   summary: '機種変更や紛失に備える',
-  intro: '紛失や機種変更に備えて、データを端末の外にも保存しましょう。',
+  intro: '紛失や機種変更に備えて、データを保存しましょう。',
   contents: '設定と次のデータを保存します',
   routesWarning: {
     title: '走行ルートが含まれます',
