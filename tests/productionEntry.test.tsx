@@ -1,3 +1,4 @@
+import { BackgroundTimerModule } from '@modules/background-timer';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createAudioPlayer } from 'expo-audio';
@@ -14,6 +15,9 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent:
 // Only Metro implements require.context.
 jest.mock('../routes', () => ({
   routeContext: jest.requireActual('expo-router/testing-library').getMockContext('./app'),
+}));
+jest.mock('@modules/background-timer', () => ({
+  BackgroundTimerModule: { start: jest.fn(), stop: jest.fn(), addListener: jest.fn() },
 }));
 jest.mock('@modules/thermal-state', () => ({
   ThermalStateModule: { getThermalState: () => 'nominal' },
@@ -62,15 +66,18 @@ async function deliverLocations(conditions) {
   }
 }
 
+async function renderEntry() {
+  jest.useFakeTimers();
+  AppState.currentState = 'active';
+  jest.requireActual('../index');
+  const [App] = registerRootComponent.mock.calls[0];
+  render(<App />);
+  await flushPromises();
+}
+
 describe('a ride through the production entry and its location task', () => {
   beforeAll(async () => {
-    jest.useFakeTimers();
-    AppState.currentState = 'active';
-    jest.requireActual('../index');
-    const [App] = registerRootComponent.mock.calls[0];
-    render(<App />);
-    await flushPromises();
-
+    await renderEntry();
     await press('I understand', 'checkbox');
     await press('Continue');
     await press('Start');
@@ -101,4 +108,17 @@ describe('a ride through the production entry and its location task', () => {
       status: 'finished',
     });
   });
+});
+
+it('plays the GPS-lost cue on a native tick while JavaScript timers are paused', async () => {
+  await renderEntry();
+  await press('Start');
+  createAudioPlayer.mockClear();
+  const [, emitTick] = BackgroundTimerModule.addListener.mock.calls[0];
+
+  // Unlike advanceTimersByTime, setSystemTime runs no timer.
+  jest.setSystemTime(Date.now() + 16_000);
+  await act(async () => emitTick());
+
+  expect(createAudioPlayer.mock.results[0].value.play).toHaveBeenCalledTimes(1);
 });

@@ -80,7 +80,7 @@ describe('Mapbox adapter', () => {
   });
 
   it('draws nothing when Mapbox fails to start', async () => {
-    Mapbox.setAccessToken.mockRejectedValue(new Error('The native module is missing'));
+    Mapbox.setAccessToken.mockRejectedValue(new Error('setAccessToken failed'));
 
     await renderMap();
 

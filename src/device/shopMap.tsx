@@ -13,7 +13,7 @@ async function loadMap(accessToken: string | null): Promise<LazyComponent> {
   // Android crashes on creating a map without a token.
   if (!accessToken) return UNAVAILABLE_MAP;
   try {
-    // Importing Mapbox starts its native module, and throws in a build that lacks it.
+    // Importing Mapbox starts its native module, so the import waits for the first map.
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest cannot run import()
     const { createMapboxView }: MapboxModule = require('./mapbox/createMapboxView');
     return { default: await createMapboxView(accessToken) };
