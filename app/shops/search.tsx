@@ -1,1 +1,1 @@
-export { PlaceSearchScreen as default } from '@/screens/shops/PlaceSearchScreen';
+export { MunicipalitySearchScreen as default } from '@/screens/shops/MunicipalitySearchScreen';

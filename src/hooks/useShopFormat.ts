@@ -9,7 +9,7 @@ type ShopFormat = {
   /** Formats as 350 m, 1.2 km or 48 km. */
   formatDistance(distanceM: number): string;
   /** Includes the prefecture, because some names occur more than once. */
-  formatPlace(place: Municipality): string;
+  formatMunicipality(municipality: Municipality): string;
 };
 
 export function useShopFormat(): ShopFormat {
@@ -22,7 +22,7 @@ export function useShopFormat(): ShopFormat {
       if (roundedM < 1000) return t('shops.metres', { distance: roundedM });
       return t('shops.kilometres', { distance: formatKm(distanceM, roundedM < 10_000 ? 1 : 0) });
     },
-    formatPlace: ({ name, prefectureName }) =>
-      t('shops.placeName', { name: name[language], prefecture: prefectureName[language] }),
+    formatMunicipality: ({ name, prefectureName }) =>
+      t('shops.municipalityName', { name: name[language], prefecture: prefectureName[language] }),
   };
 }

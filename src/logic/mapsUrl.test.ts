@@ -30,10 +30,10 @@ describe('createBikeShopSearchUrl', () => {
     expect(decodeURI(url)).toBe('https://maps.apple.com/?q=自転車店');
   });
 
-  it('adds the searched place to the query', () => {
-    const place = { name: { ja: '府中市' }, prefectureName: { ja: '広島県' } };
+  it('adds the searched municipality to the query', () => {
+    const municipality = { name: { ja: '府中市' }, prefectureName: { ja: '広島県' } };
 
-    expect(decodeURI(createBikeShopSearchUrl(place, ANDROID))).toBe(
+    expect(decodeURI(createBikeShopSearchUrl(municipality, ANDROID))).toBe(
       'https://www.google.com/maps/search/?api=1&query=自転車店 広島県府中市',
     );
   });

@@ -21,13 +21,15 @@ export function createRouteUrl(destination: Coordinates, { OS, Version }: Operat
     : `https://maps.apple.com/?daddr=${coordinates}`;
 }
 
-/** Returns a URL that searches the phone's maps app for bike shops in `place`, or nearby. */
+/** Returns a URL that searches the phone's maps app for bike shops in `municipality`, or nearby. */
 export function createBikeShopSearchUrl(
-  place: Municipality | null,
+  municipality: Municipality | null,
   { OS }: OperatingSystem,
 ): string {
   // The query is Japanese in every language, as the shops' listings are.
-  const query = place ? `自転車店 ${place.prefectureName.ja}${place.name.ja}` : '自転車店';
+  const query = municipality
+    ? `自転車店 ${municipality.prefectureName.ja}${municipality.name.ja}`
+    : '自転車店';
   const encodedQuery = encodeURIComponent(query);
   return OS === 'ios'
     ? `https://maps.apple.com/?q=${encodedQuery}`

@@ -66,7 +66,9 @@ describe('searchMunicipalities', () => {
       prefecture.municipalities
         .filter(({ code, name }) => {
           const query = `${name[language]} ${prefecture.name[language]}`;
-          return !searchMunicipalities(PREFECTURES, query).some((place) => place.code === code);
+          return !searchMunicipalities(PREFECTURES, query).some(
+            (municipality) => municipality.code === code,
+          );
         })
         .map(({ name }) => name[language]),
     );

@@ -9,7 +9,7 @@ import { createValueStorage, type ValueStorage } from './valueStorage';
 
 const MANIFEST_KEY = 'shops/manifest';
 const CHUNK_KEY_PREFIX = 'shops/chunks/';
-const PLACE_KEY = 'shops/place';
+const LAST_MUNICIPALITY_KEY = 'shops/place';
 
 /** Keeps a value under 1 MB even with `MAX_FIELD_LENGTHS` six-byte JSON escapes in every shop. */
 const SHOPS_PER_CHUNK = 250;
@@ -62,6 +62,6 @@ export function createShopCacheStorage(database: Database): ShopCacheStorage {
 }
 
 /** The municipality that the rider last searched for. */
-export function createLastPlaceStorage(database: Database): ValueStorage<Municipality> {
-  return createValueStorage(database, PLACE_KEY, municipalitySchema);
+export function createLastMunicipalityStorage(database: Database): ValueStorage<Municipality> {
+  return createValueStorage(database, LAST_MUNICIPALITY_KEY, municipalitySchema);
 }

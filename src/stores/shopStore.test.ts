@@ -145,10 +145,10 @@ describe('shop cache', () => {
 });
 
 describe('origin of the distances', () => {
-  it('is the searched place although the rider has a position', async () => {
+  it('is the searched municipality although the rider has a position', async () => {
     const { shops } = (await launchStores()).stores;
 
-    await shops.selectPlace(KOBE);
+    await shops.selectMunicipality(KOBE);
     await shops.locateRider();
 
     expect(selectOrigin(shops.getState())).toEqual(KOBE);
@@ -156,7 +156,7 @@ describe('origin of the distances', () => {
 
   it('is the rider again after a restart', async () => {
     const app = await launchStores();
-    await app.stores.shops.selectPlace(KOBE);
+    await app.stores.shops.selectMunicipality(KOBE);
     const shops = await loadAfterRelaunch(app);
 
     await shops.locateRider();

@@ -6,7 +6,7 @@ import { RegistryError } from '@/logic/registryReply';
 import type { ShopCache } from '@/logic/shop';
 import { toTimestamp } from '@/logic/time';
 import type { LocationAccess } from '@/services/location';
-import { createLastPlaceStorage, createShopCacheStorage } from '@/storage/shopStorage';
+import { createLastMunicipalityStorage, createShopCacheStorage } from '@/storage/shopStorage';
 
 import type { StoreContext } from './storeContext';
 
@@ -17,14 +17,14 @@ type ShopState = {
   /** True once an attempt to locate the rider has ended, with or without a fix. */
   hasAttemptedLocation: boolean;
   riderPosition: Coordinates | null;
-  lastPlace: Municipality | null;
-  /** True from a place search until the rider asks for their own position again. */
-  isPlacePreferred: boolean;
+  lastMunicipality: Municipality | null;
+  /** True from a municipality search until the rider asks for their own position again. */
+  isMunicipalityPreferred: boolean;
   selectedShopId: string | null;
 };
 
 export type ShopStore = StoreApi<ShopState> & {
-  /** Loads the cache and the last place. Shops calls this when it opens; launch does not. */
+  /** Loads the cache and the last municipality. Shops calls this when it opens; launch does not. */
   load(): Promise<void>;
   /** Replaces the cache from the registry. On a `RegistryError` the cache is unchanged. */
   refresh(): Promise<ShopCache>;
@@ -32,7 +32,7 @@ export type ShopStore = StoreApi<ShopState> & {
   locateRider(): Promise<boolean>;
   /** Makes the rider's position the origin again. */
   preferRiderPosition(): void;
-  selectPlace(place: Municipality): Promise<void>;
+  selectMunicipality(municipality: Municipality): Promise<void>;
   selectShop(shopId: string | null): void;
 };
 
@@ -41,42 +41,42 @@ export function canLocate(access: LocationAccess): boolean {
   return access === 'granted' || access === 'approximate';
 }
 
-/** Returns the searched place when it, and not the rider's position, is the origin. */
-export function selectOriginPlace(state: ShopState): Municipality | null {
+/** Returns the searched municipality when it, and not the rider's position, is the origin. */
+export function selectOriginMunicipality(state: ShopState): Municipality | null {
   const isRiderNotFound = state.hasAttemptedLocation && !state.riderPosition;
-  return state.isPlacePreferred || isRiderNotFound ? state.lastPlace : null;
+  return state.isMunicipalityPreferred || isRiderNotFound ? state.lastMunicipality : null;
 }
 
 /** Returns the point that distances are measured from. */
 export function selectOrigin(state: ShopState): Coordinates | null {
-  return selectOriginPlace(state) ?? state.riderPosition;
+  return selectOriginMunicipality(state) ?? state.riderPosition;
 }
 
 export function createShopStore({ services, database, runWrite }: StoreContext): ShopStore {
   const cacheStorage = createShopCacheStorage(database);
-  const lastPlaceStorage = createLastPlaceStorage(database);
+  const lastMunicipalityStorage = createLastMunicipalityStorage(database);
   const store = createStore<ShopState>(() => ({
     loadStatus: 'loading',
     cache: null,
     isLocating: false,
     hasAttemptedLocation: false,
     riderPosition: null,
-    lastPlace: null,
-    isPlacePreferred: false,
+    lastMunicipality: null,
+    isMunicipalityPreferred: false,
     selectedShopId: null,
   }));
 
   async function load(): Promise<void> {
     store.setState({ loadStatus: 'loading' });
     try {
-      const [cache, storedPlace] = await Promise.all([
+      const [cache, storedMunicipality] = await Promise.all([
         cacheStorage.load(),
-        lastPlaceStorage.load(),
+        lastMunicipalityStorage.load(),
       ]);
-      store.setState(({ lastPlace }) => ({
+      store.setState(({ lastMunicipality }) => ({
         loadStatus: 'loaded',
         cache,
-        lastPlace: lastPlace ?? storedPlace,
+        lastMunicipality: lastMunicipality ?? storedMunicipality,
       }));
     } catch {
       store.setState({ loadStatus: 'failed' });
@@ -103,9 +103,13 @@ export function createShopStore({ services, database, runWrite }: StoreContext):
     return fix !== null;
   }
 
-  async function selectPlace(place: Municipality): Promise<void> {
-    store.setState({ lastPlace: place, isPlacePreferred: true, selectedShopId: null });
-    await runWrite(() => lastPlaceStorage.save(place));
+  async function selectMunicipality(municipality: Municipality): Promise<void> {
+    store.setState({
+      lastMunicipality: municipality,
+      isMunicipalityPreferred: true,
+      selectedShopId: null,
+    });
+    await runWrite(() => lastMunicipalityStorage.save(municipality));
   }
 
   return {
@@ -113,8 +117,9 @@ export function createShopStore({ services, database, runWrite }: StoreContext):
     load,
     refresh,
     locateRider,
-    preferRiderPosition: () => store.setState({ isPlacePreferred: false, selectedShopId: null }),
-    selectPlace,
+    preferRiderPosition: () =>
+      store.setState({ isMunicipalityPreferred: false, selectedShopId: null }),
+    selectMunicipality,
     selectShop: (selectedShopId) => store.setState({ selectedShopId }),
   };
 }

@@ -35,19 +35,19 @@ describe('Shops and location', () => {
     expectMapNear(35.65, 139.65);
   });
 
-  it('asks for a place when access is denied', async () => {
+  it('asks for a municipality when access is denied', async () => {
     await openWithAccess('denied');
 
     expect(screen.getByRole('button', { name: 'Search for a city' })).toBeVisible();
   });
 
-  it('asks for a place when no fix arrives', async () => {
+  it('asks for a municipality when no fix arrives', async () => {
     await openShops({ configure: ({ location }) => (location.position = null) });
 
     expect(screen.getByText(/Your location wasn’t found/)).toBeVisible();
   });
 
-  it('returns from a searched place to the rider', async () => {
+  it('returns from a searched municipality to the rider', async () => {
     await openShops();
     await selectKobe();
 
@@ -67,8 +67,8 @@ describe('Shops and location', () => {
   });
 });
 
-describe('place search', () => {
-  it('centres the map on the selected place', async () => {
+describe('municipality search', () => {
+  it('centres the map on the selected municipality', async () => {
     await openWithAccess('denied');
 
     await selectKobe();
@@ -76,7 +76,7 @@ describe('place search', () => {
     expectMapNear(34.69, 135.2);
   });
 
-  it('remembers the last place after a restart', async () => {
+  it('remembers the last municipality after a restart', async () => {
     const app = await openWithAccess('denied');
     await selectKobe();
 
@@ -86,7 +86,7 @@ describe('place search', () => {
     expect(screen.getByText('Kobe, Hyogo')).toBeVisible();
   });
 
-  it('tells places of one name apart by prefecture', async () => {
+  it('tells municipalities of one name apart by prefecture', async () => {
     await openWithAccess('denied');
 
     await searchFor('府中');

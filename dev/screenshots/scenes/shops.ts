@@ -42,7 +42,7 @@ export const scenes: Scenes = {
     await openMap(app);
     await app.press(app.t('shops.showList'));
   },
-  async placeList(app) {
+  async municipalityList(app) {
     await setRegistryMode(app, 'nationwide');
     await openMap(app);
     await searchFor(app, 'kobe');

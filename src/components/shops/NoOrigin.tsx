@@ -10,7 +10,7 @@ import { canLocate } from '@/stores/shopStore';
 
 import { ScrollableMessage } from './ScrollableMessage';
 
-/** Shown until there is a position or a place to measure distances from. */
+/** Shown until there is a position or a municipality to measure distances from. */
 export function NoOrigin(): ReactElement {
   const { t } = useTranslation();
   const { links } = useServices();

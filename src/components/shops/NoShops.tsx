@@ -32,8 +32,8 @@ type Props = { reason: RegistryFailure | 'notConfigured' | 'unreadableCache'; on
 export function NoShops({ reason, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const { openUrl, openWebPage } = useLinks();
-  const place = useStore(useStores().shops, (state) =>
-    state.isPlacePreferred ? state.lastPlace : null,
+  const municipality = useStore(useStores().shops, (state) =>
+    state.isMunicipalityPreferred ? state.lastMunicipality : null,
   );
 
   return (
@@ -47,7 +47,7 @@ export function NoShops({ reason, onRetry }: Props): ReactElement {
         variant={onRetry ? 'outline' : 'primary'}
         icon="map"
         label={t('shops.noShops.searchMaps')}
-        onPress={() => openUrl(createBikeShopSearchUrl(place, Platform))}
+        onPress={() => openUrl(createBikeShopSearchUrl(municipality, Platform))}
       />
       <Button
         variant="text"

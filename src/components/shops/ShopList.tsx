@@ -17,7 +17,7 @@ import { ShopRow } from './ShopRow';
 type Props = {
   nearestShops: readonly NearbyShop[];
   /** Null when the distances are from the rider. */
-  place: Municipality | null;
+  municipality: Municipality | null;
   selectedShopId: string | null;
   mapIssue: MapIssue | null;
   onSelectShop(shopId: string): void;
@@ -27,7 +27,7 @@ type Props = {
 /** The selected shop, or else the nearest, is expanded into its card. */
 export function ShopList({
   nearestShops,
-  place,
+  municipality,
   selectedShopId,
   mapIssue,
   onSelectShop,
@@ -57,8 +57,8 @@ export function ShopList({
         />
       )}
       <AppText role="heading" variant="heading">
-        {place
-          ? t('shops.list.nearPlace', { name: place.name[language] })
+        {municipality
+          ? t('shops.list.nearMunicipality', { name: municipality.name[language] })
           : t('shops.list.nearRider')}
       </AppText>
     </View>

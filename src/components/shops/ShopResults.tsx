@@ -8,7 +8,7 @@ import type { ShopView } from '@/hooks/useShopView';
 import { computeDistanceM } from '@/logic/geo';
 import { listNearestShops } from '@/logic/nearestShops';
 import type { Shop } from '@/logic/shop';
-import { selectOrigin, selectOriginPlace } from '@/stores/shopStore';
+import { selectOrigin, selectOriginMunicipality } from '@/stores/shopStore';
 
 import { NoOrigin } from './NoOrigin';
 import { ShopList } from './ShopList';
@@ -16,11 +16,11 @@ import { ShopMapPanel } from './ShopMapPanel';
 
 type Props = { shops: readonly Shop[]; view: ShopView; registry: RegistryState };
 
-/** The shops around the rider or the searched place, as a map or a list. */
+/** The shops around the rider or the searched municipality, as a map or a list. */
 export function ShopResults({ shops, view, registry }: Props): ReactElement {
   const shopStore = useStores().shops;
   const origin = useStore(shopStore, selectOrigin);
-  const place = useStore(shopStore, selectOriginPlace);
+  const municipality = useStore(shopStore, selectOriginMunicipality);
   const selectedShopId = useStore(shopStore, (state) => state.selectedShopId);
   useLocateOnFocus();
 
@@ -48,10 +48,10 @@ export function ShopResults({ shops, view, registry }: Props): ReactElement {
   }
   return (
     <ShopList
-      // Another place starts the list again from its top.
-      key={place?.code}
+      // Another municipality starts the list again from its top.
+      key={municipality?.code}
       nearestShops={nearestShops}
-      place={place}
+      municipality={municipality}
       selectedShopId={selectedShopId}
       mapIssue={view.mapIssue}
       onSelectShop={shopStore.selectShop}

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { LoadingState } from '@/components/common/LoadingState';
 import { Screen } from '@/components/common/Screen';
 import { NoShops } from '@/components/shops/NoShops';
-import { PlaceButton } from '@/components/shops/PlaceButton';
+import { MunicipalityButton } from '@/components/shops/MunicipalityButton';
 import { RegistryFooter } from '@/components/shops/RegistryFooter';
 import { ShopResults } from '@/components/shops/ShopResults';
 import { useStores } from '@/hooks/appContext';
@@ -41,7 +41,7 @@ export function ShopsScreen(): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      <PlaceButton />
+      <MunicipalityButton />
       {cache && hasOrigin && view.canToggle && (
         <IconButton
           variant="accent"

@@ -8,28 +8,36 @@ import { useShopFormat } from '@/hooks/useShopFormat';
 import type { Municipality } from '@/logic/municipality';
 import { colors } from '@/theme/tokens';
 
-type Props = { place: Municipality; isLastPlace?: boolean; onSelect(place: Municipality): void };
+type Props = {
+  municipality: Municipality;
+  isLastMunicipality?: boolean;
+  onSelect(municipality: Municipality): void;
+};
 
-export function PlaceRow({ place, isLastPlace = false, onSelect }: Props): ReactElement {
+export function MunicipalityRow({
+  municipality,
+  isLastMunicipality = false,
+  onSelect,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatPlace } = useShopFormat();
+  const { formatMunicipality } = useShopFormat();
   const language = useLanguage();
-  const { name, prefectureName } = place;
-  // One prefecture can have two places with one English name, such as 府中市 and 府中町.
+  const { name, prefectureName } = municipality;
+  // One prefecture can have two municipalities with one English name, such as 府中市 and 府中町.
   const details = language === 'ja' ? prefectureName.ja : `${prefectureName.en} · ${name.ja}`;
 
   return (
     <ListRow
-      title={isLastPlace ? formatPlace(place) : name[language]}
-      subtitle={isLastPlace ? t('shops.search.lastPlace') : details}
+      title={isLastMunicipality ? formatMunicipality(municipality) : name[language]}
+      subtitle={isLastMunicipality ? t('shops.search.lastMunicipality') : details}
       leading={
         <RoundIcon
-          name={isLastPlace ? 'time' : 'location'}
+          name={isLastMunicipality ? 'time' : 'location'}
           backgroundColor={colors.border}
           color={colors.accent}
         />
       }
-      onPress={() => onSelect(place)}
+      onPress={() => onSelect(municipality)}
     />
   );
 }

@@ -11,7 +11,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Note } from '@/components/common/Note';
 import { RoundIcon } from '@/components/common/RoundIcon';
 import { Screen } from '@/components/common/Screen';
-import { PlaceRow } from '@/components/shops/PlaceRow';
+import { MunicipalityRow } from '@/components/shops/MunicipalityRow';
 import { SearchField } from '@/components/shops/SearchField';
 import { PREFECTURES } from '@/data/municipalities';
 import { useStores } from '@/hooks/appContext';
@@ -22,18 +22,20 @@ import type { Municipality } from '@/logic/municipality';
 import { searchMunicipalities } from '@/logic/municipalitySearch';
 import { spacing } from '@/theme/tokens';
 
-export function PlaceSearchScreen(): ReactElement {
+export function MunicipalitySearchScreen(): ReactElement {
   const { t } = useTranslation();
   const { shops } = useStores();
-  const lastPlace = useStore(shops, (state) => state.lastPlace);
+  const lastMunicipality = useStore(shops, (state) => state.lastMunicipality);
   const searchNearRider = useSearchNearRider();
   const [query, setQuery] = useState('');
-  const places = useMemo(() => searchMunicipalities(PREFECTURES, query), [query]);
+  const municipalities = useMemo(() => searchMunicipalities(PREFECTURES, query), [query]);
   const hasQuery = query.trim() !== '';
-  useAnnouncement(hasQuery ? t('shops.search.resultCount', { count: places.length }) : null);
+  useAnnouncement(
+    hasQuery ? t('shops.search.resultCount', { count: municipalities.length }) : null,
+  );
 
-  function selectPlace(place: Municipality): void {
-    void shops.selectPlace(place);
+  function selectMunicipality(municipality: Municipality): void {
+    void shops.selectMunicipality(municipality);
     navigateToTab('/shops');
   }
 
@@ -43,8 +45,8 @@ export function PlaceSearchScreen(): ReactElement {
   }
 
   function selectOnlyResult(): void {
-    const [place] = places;
-    if (place && places.length === 1) selectPlace(place);
+    const [municipality] = municipalities;
+    if (municipality && municipalities.length === 1) selectMunicipality(municipality);
   }
 
   const header = (
@@ -68,19 +70,29 @@ export function PlaceSearchScreen(): ReactElement {
               leading={<RoundIcon name="locate" />}
               onPress={selectRiderPosition}
             />
-            {lastPlace && <PlaceRow isLastPlace place={lastPlace} onSelect={selectPlace} />}
+            {lastMunicipality && (
+              <MunicipalityRow
+                isLastMunicipality
+                municipality={lastMunicipality}
+                onSelect={selectMunicipality}
+              />
+            )}
           </ListGroup>
           <Note text={t('shops.search.hint')} />
         </>
       )}
-      {places.length > 0 && (
+      {municipalities.length > 0 && (
         <ListGroup>
-          {places.map((place) => (
-            <PlaceRow key={place.code} place={place} onSelect={selectPlace} />
+          {municipalities.map((municipality) => (
+            <MunicipalityRow
+              key={municipality.code}
+              municipality={municipality}
+              onSelect={selectMunicipality}
+            />
           ))}
         </ListGroup>
       )}
-      {hasQuery && places.length === 0 && (
+      {hasQuery && municipalities.length === 0 && (
         // The wrapper keeps the message at the top, clear of the keyboard.
         <View>
           <EmptyState

@@ -9,35 +9,37 @@ import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { useStores } from '@/hooks/appContext';
 import { useShopFormat } from '@/hooks/useShopFormat';
-import { selectOriginPlace } from '@/stores/shopStore';
+import { selectOriginMunicipality } from '@/stores/shopStore';
 import { spacing } from '@/theme/tokens';
 
 import { searchPillStyle } from './searchPillStyle';
 
-/** Shows the searched place, and opens the place search. */
-export function PlaceButton(): ReactElement {
+/** Shows the searched municipality, and opens the municipality search. */
+export function MunicipalityButton(): ReactElement {
   const { t } = useTranslation();
-  const { formatPlace } = useShopFormat();
-  const place = useStore(useStores().shops, selectOriginPlace);
-  const placeName = place && formatPlace(place);
+  const { formatMunicipality } = useShopFormat();
+  const municipality = useStore(useStores().shops, selectOriginMunicipality);
+  const municipalityName = municipality && formatMunicipality(municipality);
 
   return (
     <Touchable
       aria-label={
-        placeName ? t('shops.search.changePlace', { place: placeName }) : t('shops.search.title')
+        municipalityName
+          ? t('shops.search.changeMunicipality', { municipality: municipalityName })
+          : t('shops.search.title')
       }
       onPress={() => router.navigate('/shops/search')}
       style={searchPillStyle}
     >
       <Icon name="search" tone="secondary" />
       <AppText
-        variant={placeName ? 'bodyStrong' : 'body'}
-        tone={placeName ? 'default' : 'secondary'}
+        variant={municipalityName ? 'bodyStrong' : 'body'}
+        tone={municipalityName ? 'default' : 'secondary'}
         numberOfLines={1}
         maxFontSizeMultiplier={1.6}
         style={styles.label}
       >
-        {placeName ?? t('shops.search.placeholder')}
+        {municipalityName ?? t('shops.search.placeholder')}
       </AppText>
     </Touchable>
   );
