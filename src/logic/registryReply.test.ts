@@ -19,10 +19,27 @@ describe('parseRegistryReply', () => {
     expect(parseRecords([{ ...RECORD, fax: '03-1234-5679' }])).toEqual([RECORD]);
   });
 
-  it('accepts a numeric ID and coordinates as text', () => {
-    const [shop] = parseRecords([{ ...RECORD, id: 7, lat: '35.6812', lon: '139.7671' }]);
+  it.each([
+    ['id', 7, '7'],
+    ['name', 'ｻﾝﾌﾟﾙ輪業　本店', 'サンプル輪業 本店'],
+    ['address', '見本町１－２－３', '見本町1-2-3'],
+    ['phone', 312345678, '312345678'],
+    ['hours', '１０：００－１９：００', '10:00-19:00'],
+    ['lat', '35.6812', 35.6812],
+    ['lon', '１３９．７６７１', 139.7671],
+  ])('maps the %s %p to %p', (field, value, expected) => {
+    expect(parseRecords([{ ...RECORD, [field]: value }])[0][field]).toBe(expected);
+  });
 
-    expect(shop).toEqual({ ...RECORD, id: '7' });
+  it('ignores a byte order mark', () => {
+    expect(parseRegistryReply(`\uFEFF${JSON.stringify([RECORD])}`)).toEqual([RECORD]);
+  });
+
+  it.each([
+    ['structured', { monday: '09:00-18:00' }],
+    ['overlong', 'a'.repeat(201)],
+  ])('keeps a record without its hours when they are %s', (_description, hours) => {
+    expect(parseRecords([{ ...RECORD, hours }])).toEqual([{ ...RECORD, hours: '' }]);
   });
 
   it('maps a missing address, phone or hours to empty text', () => {

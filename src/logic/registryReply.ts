@@ -22,24 +22,27 @@ export class RegistryError extends Error {
   }
 }
 
+/** Accepts a number too. Converts full-width digits and half-width kana to their usual width. */
+const textSchema = z
+  .union([z.string(), z.number()])
+  .transform((value) => String(value).normalize('NFKC').trim());
+
+function createRequiredTextSchema(maxLength: number): z.ZodType<string> {
+  return textSchema.pipe(z.string().min(1).max(maxLength));
+}
+
+/** A missing or invalid value becomes empty text, so that the rest of the record is kept. */
 function createOptionalTextSchema(maxLength: number): z.ZodType<string> {
-  return z
-    .string()
-    .trim()
-    .max(maxLength)
-    .nullish()
-    .transform((text) => text ?? '');
+  return textSchema.pipe(z.string().max(maxLength)).catch('');
 }
 
 function createDegreesSchema(min: number, max: number): z.ZodType<number> {
-  return z.union([z.number(), z.string().transform(Number)]).pipe(z.number().min(min).max(max));
+  return z.union([z.number(), textSchema.transform(Number)]).pipe(z.number().min(min).max(max));
 }
 
 const recordSchema = z.object({
-  id: z
-    .union([z.string(), z.number().transform(String)])
-    .pipe(z.string().min(1).max(MAX_FIELD_LENGTHS.id)),
-  name: z.string().trim().min(1).max(MAX_FIELD_LENGTHS.name),
+  id: createRequiredTextSchema(MAX_FIELD_LENGTHS.id),
+  name: createRequiredTextSchema(MAX_FIELD_LENGTHS.name),
   address: createOptionalTextSchema(MAX_FIELD_LENGTHS.address),
   phone: createOptionalTextSchema(MAX_FIELD_LENGTHS.phone),
   hours: createOptionalTextSchema(MAX_FIELD_LENGTHS.hours),
@@ -55,7 +58,8 @@ const recordSchema = z.object({
 export function parseRegistryReply(body: string): Shop[] {
   if (new TextEncoder().encode(body).length > MAX_REPLY_BYTES) throw new RegistryError('oversized');
 
-  const [syntaxError, records] = attempt((): unknown => JSON.parse(body));
+  // `trim` removes a byte order mark, which `JSON.parse` rejects.
+  const [syntaxError, records] = attempt((): unknown => JSON.parse(body.trim()));
   if (!Array.isArray(records)) throw new RegistryError('malformed', { cause: syntaxError });
   if (records.length === 0) throw new RegistryError('empty');
   if (records.length > MAX_SHOP_COUNT) throw new RegistryError('oversized');
