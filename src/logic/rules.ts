@@ -1,5 +1,6 @@
 import { toHiragana } from 'wanakana';
 
+import { foldText } from './foldText';
 import type { LocalizedText } from './language';
 
 type RuleEntry = {
@@ -28,9 +29,9 @@ export type CriminalOffence = Rule & {
 
 type SearchableEntry = RuleEntry & Partial<Rule & BlueTicket>;
 
-/** Folds width, case and kana, and drops digit separators and currency symbols. */
+/** Folds `text` to hiragana, and drops digit separators and currency symbols. */
 function normalizeText(text: string): string {
-  const folded = text.normalize('NFKC').toLowerCase().replace(/[,¥]/g, '');
+  const folded = foldText(text).replace(/[,¥]/g, '');
   return toHiragana(folded, { passRomaji: true, convertLongVowelMark: false });
 }
 

@@ -1,6 +1,7 @@
 import { toHiragana } from 'wanakana';
 
-const LATIN_DIACRITICS = /[\u0300-\u036f]/g;
+import { foldText } from './foldText';
+
 const PUNCTUATION = /[-‐–'’.・]/g;
 const KATAKANA_RUNS = /[ァ-ヴー]+/g;
 const SMALL_KANA = /[ヶゃゅょっ]/g;
@@ -22,11 +23,7 @@ const ROMAJI_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
 
 /** Returns one key for the spellings of `text` that differ by width, case, kana or romanisation. */
 export function toSearchKey(text: string): string {
-  const key = text
-    .normalize('NFKD')
-    .replace(LATIN_DIACRITICS, '')
-    .normalize('NFC')
-    .toLowerCase()
+  const key = foldText(text)
     .replace(PUNCTUATION, '')
     .replace(KATAKANA_RUNS, (katakana) => toHiragana(katakana))
     .replace(SMALL_KANA, (kana) => FULL_SIZE_KANA[kana] ?? kana);
