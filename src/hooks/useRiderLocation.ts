@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useRef, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -32,9 +32,13 @@ export function useSearchNearRider(): () => Promise<void> {
   const { links } = useServices();
   const { dialogs, locationAccess, shops } = useStores();
   const { t } = useTranslation();
+  const latestCallIdRef = useRef(0);
 
   return async () => {
+    // Of overlapping calls, as from a double tap, only the latest shows a dialog.
+    const callId = ++latestCallIdRef.current;
     if (!canLocate(await locationAccess.refresh())) await locationAccess.request();
+    if (callId !== latestCallIdRef.current) return;
 
     if (!canLocate(locationAccess.getState().access)) {
       const shouldOpenSettings = await dialogs.confirm({
@@ -47,7 +51,8 @@ export function useSearchNearRider(): () => Promise<void> {
     }
 
     shops.preferRiderPosition();
-    if (!(await shops.locateRider())) {
+    const hasFix = await shops.locateRider();
+    if (!hasFix && callId === latestCallIdRef.current) {
       await dialogs.inform({ title: t('shops.noFix.title'), message: t('shops.noFix.message') });
     }
   };

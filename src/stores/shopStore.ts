@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Coordinates } from '@/logic/geo';
+import { computeDistanceM, type Coordinates } from '@/logic/geo';
 import type { Municipality } from '@/logic/municipality';
 import { RegistryError } from '@/logic/registryReply';
 import type { ShopCache } from '@/logic/shop';
@@ -9,6 +9,9 @@ import type { LocationAccess } from '@/services/location';
 import { createLastMunicipalityStorage, createShopCacheStorage } from '@/storage/shopStorage';
 
 import type { StoreContext } from './storeContext';
+
+/** A fix nearer than this to `riderPosition` is treated as GPS noise. */
+const MIN_MOVEMENT_M = 100;
 
 type ShopState = {
   loadStatus: 'loading' | 'loaded' | 'failed';
@@ -30,7 +33,7 @@ export type ShopStore = StoreApi<ShopState> & {
   refresh(): Promise<ShopCache>;
   /** Updates the rider's position. Resolves to false when no fix is available. Never prompts. */
   locateRider(): Promise<boolean>;
-  /** Makes the rider's position the origin again. */
+  /** Makes the rider's position the origin again, as a new object so that the map recentres. */
   preferRiderPosition(): void;
   selectMunicipality(municipality: Municipality): Promise<void>;
   selectShop(shopId: string | null): void;
@@ -47,9 +50,18 @@ export function selectOriginMunicipality(state: ShopState): Municipality | null 
   return state.isMunicipalityPreferred || isRiderNotFound ? state.lastMunicipality : null;
 }
 
-/** Returns the point that distances are measured from. */
+/** Returns the point that distances are measured from. The map recentres on each new object. */
 export function selectOrigin(state: ShopState): Coordinates | null {
   return selectOriginMunicipality(state) ?? state.riderPosition;
+}
+
+/** Returns `previous` itself after a timeout or GPS noise, so that a panned map does not move. */
+function getNextPosition(
+  previous: Coordinates | null,
+  fix: Coordinates | null,
+): Coordinates | null {
+  if (!previous || !fix) return fix ?? previous;
+  return computeDistanceM(previous, fix) < MIN_MOVEMENT_M ? previous : fix;
 }
 
 export function createShopStore({ services, database, runWrite }: StoreContext): ShopStore {
@@ -97,10 +109,20 @@ export function createShopStore({ services, database, runWrite }: StoreContext):
     store.setState({ isLocating: true });
     const fix = await services.location.getCurrentFix();
     const access = await services.location.getAccess();
-    // After a timeout the previous position is still the best estimate; without access it is not.
-    const position = fix ?? (canLocate(access) ? store.getState().riderPosition : null);
-    store.setState({ isLocating: false, hasAttemptedLocation: true, riderPosition: position });
+    store.setState(({ riderPosition }) => ({
+      isLocating: false,
+      hasAttemptedLocation: true,
+      riderPosition: canLocate(access) ? getNextPosition(riderPosition, fix) : null,
+    }));
     return fix !== null;
+  }
+
+  function preferRiderPosition(): void {
+    store.setState(({ riderPosition }) => ({
+      riderPosition: riderPosition && { ...riderPosition },
+      isMunicipalityPreferred: false,
+      selectedShopId: null,
+    }));
   }
 
   async function selectMunicipality(municipality: Municipality): Promise<void> {
@@ -117,8 +139,7 @@ export function createShopStore({ services, database, runWrite }: StoreContext):
     load,
     refresh,
     locateRider,
-    preferRiderPosition: () =>
-      store.setState({ isMunicipalityPreferred: false, selectedShopId: null }),
+    preferRiderPosition,
     selectMunicipality,
     selectShop: (selectedShopId) => store.setState({ selectedShopId }),
   };

@@ -56,6 +56,18 @@ describe('Shops and location', () => {
     expectMapNear(35.65, 139.65);
   });
 
+  it('reports a missing fix once after a double tap on "Use my location"', async () => {
+    const { services, stores } = await openShops();
+    services.location.position = null;
+    const button = screen.getByRole('button', { name: 'Use my location' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushPromises();
+
+    expect(stores.dialogs.getState().requests).toHaveLength(1);
+  });
+
   it('leads from "Use my location" to the settings when access is denied', async () => {
     const { services } = await openWithAccess('denied');
     await selectKobe();

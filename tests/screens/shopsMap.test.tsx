@@ -1,11 +1,17 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { SAMPLE_SHOPS } from '../../dev/registry/sampleShops';
 import { openShops } from '../support/openShops';
-import { advanceTimers, press } from '../support/renderApp';
+import { advanceTimers, flushPromises, press } from '../support/renderApp';
 
 function getMapCenter() {
   return screen.getByTestId('shop-map').props.center;
+}
+
+async function returnFromBackground({ lifecycle }) {
+  act(() => lifecycle.setForeground(false));
+  act(() => lifecycle.setForeground(true));
+  await flushPromises();
 }
 
 function openWithOneShop(changes) {
@@ -58,6 +64,33 @@ describe('shop map', () => {
     await press('Show map');
 
     expect(getMapCenter()).toMatchObject({ lat: 35.6425, lon: 139.6468 });
+  });
+
+  it('does not recentre when the rider returns from another app', async () => {
+    const { services } = await openShops();
+    const previousCenter = getMapCenter();
+
+    await returnFromBackground(services);
+
+    expect(getMapCenter()).toBe(previousCenter);
+  });
+
+  it('recentres when the rider has moved in the meantime', async () => {
+    const { services } = await openShops();
+    services.location.position = { ...services.location.position, lat: 35.66 };
+
+    await returnFromBackground(services);
+
+    expect(getMapCenter()).toMatchObject({ lat: 35.66 });
+  });
+
+  it('recentres on "Use my location" although the rider has not moved', async () => {
+    await openShops();
+    const previousCenter = getMapCenter();
+
+    await press('Use my location');
+
+    expect(getMapCenter()).not.toBe(previousCenter);
   });
 
   it('stays once it has loaded', async () => {

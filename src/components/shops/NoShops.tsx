@@ -9,6 +9,7 @@ import { useStores } from '@/hooks/appContext';
 import { useLinks } from '@/hooks/useLinks';
 import { createBikeShopSearchUrl } from '@/logic/mapsUrl';
 import type { RegistryFailure } from '@/logic/registryReply';
+import { selectOriginMunicipality } from '@/stores/shopStore';
 
 import { ScrollableMessage } from './ScrollableMessage';
 
@@ -32,9 +33,7 @@ type Props = { reason: RegistryFailure | 'notConfigured' | 'unreadableCache'; on
 export function NoShops({ reason, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const { openUrl, openWebPage } = useLinks();
-  const municipality = useStore(useStores().shops, (state) =>
-    state.isMunicipalityPreferred ? state.lastMunicipality : null,
-  );
+  const municipality = useStore(useStores().shops, selectOriginMunicipality);
 
   return (
     <ScrollableMessage

@@ -46,8 +46,8 @@ export function ShopMapPanel({
   const searchNearRider = useSearchNearRider();
   const [isLoaded, setIsLoaded] = useState(false);
   const [sheetHeight, setSheetHeight] = useState(0);
-  // The camera shows `target` until the origin changes. A shop selected in the list comes first.
-  const [camera, setCamera] = useState({ origin, target: selectedShop?.shop ?? origin });
+  // The map opens on a shop selected in the list, and stays there until `origin` changes.
+  const [initial] = useState({ origin, center: selectedShop?.shop ?? origin });
   useAnnouncement(selectedShop?.shop.name ?? null);
 
   // A map on a hidden tab may not load, so the timeout runs only while this tab is focused.
@@ -59,17 +59,11 @@ export function ShopMapPanel({
     }, [isLoaded, onTimeout]),
   );
 
-  function showRider(): void {
-    // A new fix can take seconds, so the camera first moves to the previous one.
-    if (riderPosition) setCamera({ origin, target: { ...riderPosition } });
-    void searchNearRider();
-  }
-
   return (
     <View style={styles.panel}>
       <shopMap.View
         shops={shops}
-        center={camera.origin === origin ? camera.target : origin}
+        center={origin === initial.origin ? initial.center : origin}
         riderPosition={riderPosition}
         selectedShop={selectedShop?.shop ?? null}
         coveredHeight={sheetHeight}
@@ -85,7 +79,7 @@ export function ShopMapPanel({
           variant="raised"
           icon="locate"
           accessibilityLabel={t('shops.useMyLocation')}
-          onPress={showRider}
+          onPress={searchNearRider}
         />
       </View>
       <Animated.View
