@@ -22,10 +22,14 @@ export class RegistryError extends Error {
   }
 }
 
-/** Accepts a number too. Converts full-width digits and half-width kana to their usual width. */
+/** Converts full-width digits and half-width kana, but keeps the full-width tilde of a range. */
+function normalizeWidth(text: string): string {
+  return text.normalize('NFKC').replaceAll('~', '～');
+}
+
 const textSchema = z
   .union([z.string(), z.number()])
-  .transform((value) => String(value).normalize('NFKC').trim());
+  .transform((value) => normalizeWidth(String(value)).trim());
 
 function createRequiredTextSchema(maxLength: number): z.ZodType<string> {
   return textSchema.pipe(z.string().min(1).max(maxLength));
