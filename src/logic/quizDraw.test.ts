@@ -79,6 +79,13 @@ describe('drawQuestions', () => {
     expect(drawRound({ outcomes }).filter(({ id }) => outcomes.has(id))).toEqual([]);
   });
 
+  it('prefers missed questions to those answered correctly', () => {
+    const missed = createOutcomes(drawRound({ scope: 'signs', seed: 2 }), false);
+    const outcomes = new Map([...createOutcomes(QUESTION_BANK, true), ...missed]);
+
+    expect(drawRound({ scope: 'signs', outcomes }).filter(({ id }) => !missed.has(id))).toEqual([]);
+  });
+
   it('draws a topic round from that topic alone', () => {
     expect(drawRound({ scope: 'signs' }).every(({ topic }) => topic === 'signs')).toBe(true);
   });

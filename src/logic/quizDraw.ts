@@ -6,7 +6,7 @@ import { getMistakes, type LatestOutcomes } from './quizProgress';
 import { FALSE_INDEX, QUIZ_TOPICS, type QuizQuestion, TRUE_INDEX } from './quizQuestion';
 
 /** Returns a number in [0, 1), like `Math.random`. */
-export type RandomSource = () => number;
+type RandomSource = () => number;
 
 /** The questions that a round draws from. Only a round of `all` is scored. */
 export const quizScopeSchema = z.enum(['all', 'mistakes', ...QUIZ_TOPICS]);
@@ -52,11 +52,12 @@ function selectQuestions(
   }
   const candidates = shuffledBank.filter(({ topic }) => scope === 'all' || topic === scope);
   const [answered, unanswered] = partition(candidates, ({ id }) => outcomes.has(id));
-  return selectBalancedQuestions([...unanswered, ...answered]);
+  const [correct, missed] = partition(answered, ({ id }) => outcomes.get(id) === true);
+  return selectBalancedQuestions([...unanswered, ...missed, ...correct]);
 }
 
 /**
- * Draws the distinct questions of one round, preferring those never answered.
+ * Draws the distinct questions of one round, preferring those never answered, then those missed.
  * The `mistakes` scope yields a shorter or empty list when few mistakes remain.
  */
 export function drawQuestions(
