@@ -28,12 +28,14 @@ export function ShopCard({ shop, distanceM, onClose }: Props): ReactElement {
   return (
     <Card variant="pastel">
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="heading" style={styles.name}>
-          {name}
-        </AppText>
-        <AppText variant="bodyStrong" tone="accent">
-          {formatDistance(distanceM)}
-        </AppText>
+        <View style={styles.title}>
+          <AppText role="heading" variant="heading" style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="bodyStrong" tone="accent">
+            {formatDistance(distanceM)}
+          </AppText>
+        </View>
         {onClose && (
           <Touchable aria-label={t('common.close')} onPress={onClose} style={styles.closeButton}>
             <Icon name="close" size={22} tone="secondary" />
@@ -70,7 +72,15 @@ export function ShopCard({ shop, distanceM, onClose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1 },
+  // The distance wraps below a name that needs the whole width.
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { maxWidth: '100%' },
   closeButton: {
     width: touchTarget.regular,
     height: touchTarget.regular,

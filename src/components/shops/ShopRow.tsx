@@ -18,7 +18,7 @@ export function ShopRow({ shop, distanceM, caption, onPress }: Props): ReactElem
     <Card onPress={() => onPress(shop)} style={styles.row}>
       <RoundIcon name="construct" size={36} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {shop.name}
         </AppText>
         {caption ? (
@@ -27,7 +27,7 @@ export function ShopRow({ shop, distanceM, caption, onPress }: Props): ReactElem
           </AppText>
         ) : null}
       </View>
-      <AppText variant="label" tone="accent" style={styles.distance}>
+      <AppText variant="label" tone="accent" maxFontSizeMultiplier={1.3} style={styles.distance}>
         {formatDistance(distanceM)}
       </AppText>
     </Card>
