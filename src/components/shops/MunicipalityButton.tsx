@@ -6,13 +6,12 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { searchPillStyle } from '@/components/common/searchPillStyle';
 import { Touchable } from '@/components/common/Touchable';
 import { useStores } from '@/hooks/appContext';
 import { useShopFormat } from '@/hooks/useShopFormat';
 import { selectOriginMunicipality } from '@/stores/shopStore';
 import { spacing } from '@/theme/tokens';
-
-import { searchPillStyle } from './searchPillStyle';
 
 /** Shows the searched municipality, and opens the municipality search. */
 export function MunicipalityButton(): ReactElement {
@@ -29,7 +28,7 @@ export function MunicipalityButton(): ReactElement {
           : t('shops.search.title')
       }
       onPress={() => router.navigate('/shops/search')}
-      style={searchPillStyle}
+      style={[searchPillStyle, styles.button]}
     >
       <Icon name="search" tone="secondary" />
       <AppText
@@ -46,5 +45,6 @@ export function MunicipalityButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  button: { flex: 1 },
   label: { flex: 1, marginRight: spacing.lg },
 });

@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
-import { Field } from '@/components/common/Field';
-import { IconButton } from '@/components/common/IconButton';
 import { ListGroup } from '@/components/common/ListGroup';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { SearchField } from '@/components/common/SearchField';
 import { Section } from '@/components/common/Section';
 import { BlueTicketRow } from '@/components/rules/BlueTicketRow';
 import { ContentDateNote } from '@/components/rules/ContentDateNote';
@@ -24,8 +23,6 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { searchRules } from '@/logic/rules';
 import { spacing } from '@/theme/tokens';
 
-const MAX_QUERY_LENGTH = 100;
-
 export function RulesScreen(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -36,38 +33,24 @@ export function RulesScreen(): ReactElement {
   const matchCount = rules.length + tickets.length + offences.length;
   useAnnouncement(query ? t('quiz.rules.matchCount', { count: matchCount }) : null);
 
-  const header = (
-    <View style={styles.header}>
-      <ScreenHeader title={t('quiz.rules.title')} />
-      <Field
-        label={t('quiz.rules.search')}
-        placeholder={t('quiz.rules.searchPlaceholder')}
-        value={query}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        returnKeyType="search"
-        onChangeText={setQuery}
-        accessory={
-          query !== '' && (
-            <IconButton
-              icon="close"
-              accessibilityLabel={t('quiz.rules.clearSearch')}
-              onPress={() => setQuery('')}
-            />
-          )
-        }
-      />
-    </View>
-  );
-
   return (
-    <Screen header={header}>
+    <Screen header={<ScreenHeader title={t('quiz.rules.title')} />}>
+      <SearchField
+        accessibilityLabel={t('quiz.rules.search')}
+        clearLabel={t('quiz.rules.clearSearch')}
+        placeholder={t('quiz.rules.searchPlaceholder')}
+        query={query}
+        onChange={setQuery}
+      />
       {matchCount === 0 && (
-        <EmptyState
-          pose="thinking"
-          title={t('quiz.rules.noMatch.title')}
-          message={t('quiz.rules.noMatch.message')}
-        />
+        // The wrapper keeps the message at the top, clear of the keyboard.
+        <View>
+          <EmptyState
+            pose="thinking"
+            title={t('quiz.rules.noMatch.title')}
+            message={t('quiz.rules.noMatch.message')}
+          />
+        </View>
       )}
       {rules.length > 0 && (
         <Section title={t('quiz.rules.fiveRules')}>
@@ -114,6 +97,5 @@ export function RulesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm },
   rules: { gap: spacing.md },
 });

@@ -11,8 +11,8 @@ import { ListRow } from '@/components/common/ListRow';
 import { Note } from '@/components/common/Note';
 import { RoundIcon } from '@/components/common/RoundIcon';
 import { Screen } from '@/components/common/Screen';
+import { SearchField } from '@/components/common/SearchField';
 import { MunicipalityRow } from '@/components/shops/MunicipalityRow';
-import { SearchField } from '@/components/shops/SearchField';
 import { PREFECTURES } from '@/data/municipalities';
 import { useStores } from '@/hooks/appContext';
 import { navigateBack, navigateToTab } from '@/hooks/navigation';
@@ -56,7 +56,16 @@ export function MunicipalitySearchScreen(): ReactElement {
         accessibilityLabel={t('common.back')}
         onPress={navigateBack}
       />
-      <SearchField query={query} onChange={setQuery} onSubmit={selectOnlyResult} />
+      <SearchField
+        autoFocus
+        accessibilityLabel={t('shops.search.placeholder')}
+        clearLabel={t('shops.search.clear')}
+        placeholder={t('shops.search.placeholder')}
+        style={styles.searchField}
+        query={query}
+        onChange={setQuery}
+        onSubmit={selectOnlyResult}
+      />
     </View>
   );
 
@@ -111,5 +120,6 @@ export function MunicipalitySearchScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  searchField: { flex: 1 },
   credit: { marginTop: 'auto' },
 });
