@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { pressAfterDelay } from '../support/pressAfterDelay';
 import { advanceTimers, flushPromises, press, renderApp } from '../support/renderApp';
 
 const FIRST_CAPTION = /^A bicycle is a vehicle/;
@@ -62,9 +63,18 @@ describe('playback', () => {
     const { video, reportStatus } = await renderVideo();
     reportStatus('ended');
 
-    await press('Next: You may already be covered');
+    await pressAfterDelay('Next: You may already be covered');
 
     expect(video.mountedPlayer.url).toBe('https://videos.example/existing-cover.en.mp4');
+  });
+
+  it('does not skip a video on a double tap', async () => {
+    await renderVideo();
+    await pressAfterDelay(/^Next: /);
+
+    await press(/^Next: /);
+
+    expect(screen).toHavePathname('/insurance/existing-cover');
   });
 
   it('offers the application after the last video', async () => {
@@ -134,7 +144,7 @@ describe('the connection message', () => {
     expect(video.mountedPlayer).not.toBeNull();
   });
 
-  it('gives way to the video on Retry once online', async () => {
+  it('is replaced by the video on Retry once online', async () => {
     const { video, setOnline } = await renderVideo(goOffline);
     setOnline(true);
 
@@ -154,13 +164,13 @@ describe('the connection message', () => {
 });
 
 describe('the transcript', () => {
-  it('reads offline', async () => {
+  it('is shown offline', async () => {
     await renderVideo(goOffline);
 
     expect(screen.getByText(FIRST_CAPTION)).toBeOnTheScreen();
   });
 
-  it('stands in for the video when no URL is configured', async () => {
+  it('replaces the video when no URL is configured', async () => {
     const { video } = await renderVideo(({ services }) => (services.config.videoBaseUrl = null));
 
     expect(video.mountedPlayer).toBeNull();

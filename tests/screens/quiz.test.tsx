@@ -4,7 +4,8 @@ import { act, screen } from 'expo-router/testing-library';
 import { QUESTION_BANK } from '@/data/quiz';
 import { ILLUSTRATION_LABELS } from '@/data/quiz/illustrationLabels';
 
-import { answerVisibleQuestion, playRound, pressAfterDelay } from '../support/playQuiz';
+import { answerVisibleQuestion, playRound } from '../support/playQuiz';
+import { pressAfterDelay } from '../support/pressAfterDelay';
 import { press, pressInDialog, renderApp } from '../support/renderApp';
 
 /** Opens the quiz after an earlier scored round with `score` that missed `missedIds`. */
@@ -157,6 +158,15 @@ describe('leaving a round', () => {
     expect(stores.quiz.getState().records).toEqual([]);
   });
 
+  it('opens Ride on "Leave" when a deep link started the round', async () => {
+    await renderApp({ url: '/quiz/all' });
+    await pressAfterDelay('Close');
+
+    await pressInDialog('Leave');
+
+    expect(screen).toHavePathname('/');
+  });
+
   it('keeps the result when the last explanation is closed', async () => {
     const { stores } = await renderQuizWithHistory();
     await press(/Practise mistakes/);
@@ -187,7 +197,7 @@ describe('quiz result', () => {
     expect(screen.getByText('Best 9/10')).toBeVisible();
   });
 
-  it('celebrates a new best score', async () => {
+  it('reports a new best score', async () => {
     await renderQuizWithHistory({ score: 5, url: '/quiz/all' });
 
     await playRound(6);

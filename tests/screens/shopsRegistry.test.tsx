@@ -41,7 +41,7 @@ describe('Shops with no cache', () => {
     expect(screen.getByText(reason)).toBeVisible();
   });
 
-  it('gives up on a slow registry after one 10 s request', async () => {
+  it('times out after one 10 s request', async () => {
     const { services } = await openWithMode('timeout');
     expect(screen.getByText('Loading shops…')).toBeVisible();
 

@@ -1,10 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@/components/quiz/DoubleTapGuard';
 import { QUESTION_BANK } from '@/data/quiz';
 import { ILLUSTRATION_LABELS } from '@/data/quiz/illustrationLabels';
 
-import { advanceTimers, press } from './renderApp';
+import { pressAfterDelay } from './pressAfterDelay';
 
 /** Identifies the question on screen. Questions that share their text differ in illustration. */
 export function getVisibleQuestion() {
@@ -14,12 +13,6 @@ export function getVisibleQuestion() {
       text.en === visibleText &&
       (!illustration || screen.queryByLabelText(ILLUSTRATION_LABELS[illustration].en)),
   );
-}
-
-/** Presses the button `name` too long after the previous press to be part of a double tap. */
-export async function pressAfterDelay(name) {
-  await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
-  await press(name);
 }
 
 /** Answers the question on screen and returns it. */

@@ -68,7 +68,6 @@ export function QuestionStep({ round, question, onAnswer, onNext }: Props): Reac
         selectedIndex !== null && (
           <Button
             label={t(isRoundComplete(round) ? 'quiz.round.seeResult' : 'quiz.round.next')}
-
             onPress={onNext}
           />
         )

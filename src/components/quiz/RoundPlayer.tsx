@@ -2,14 +2,15 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { useServices, useStores } from '@/hooks/appContext';
 import type { QuizScope } from '@/logic/quizDraw';
 import { isRoundComplete } from '@/logic/quizRound';
 import { createQuizRoundStore } from '@/stores/quizRoundStore';
 
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { NoMistakes } from './NoMistakes';
 import { QuestionStep } from './QuestionStep';
 import { ResultStep } from './ResultStep';
@@ -40,7 +41,10 @@ export function RoundPlayer({ scope }: Props): ReactElement {
 
   if (round.questions.length === 0) return <NoMistakes />;
   return (
-    <DoubleTapGuard stepKey={`${round.id}/${round.questionIndex}/${round.selectedIndexes.length}`}>
+    <DoubleTapGuard
+      stepKey={`${round.id}/${round.questionIndex}/${round.selectedIndexes.length}`}
+      style={styles.fill}
+    >
       {question ? (
         <QuestionStep
           round={round}
@@ -59,3 +63,7 @@ export function RoundPlayer({ scope }: Props): ReactElement {
     </DoubleTapGuard>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -9,7 +9,8 @@ import { Note } from '@/components/common/Note';
 import { RoundIcon } from '@/components/common/RoundIcon';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { ApplyButtons } from '@/components/insurance/ApplyButtons';
+import { ApplyButton } from '@/components/insurance/ApplyButton';
+import { TsMarkPageButton } from '@/components/insurance/TsMarkPageButton';
 import { VideoCard } from '@/components/insurance/VideoCard';
 import { INSURANCE_CONTENT_DATE, INSURANCE_VIDEOS } from '@/data/insuranceVideos';
 import { useServices } from '@/hooks/appContext';
@@ -20,11 +21,12 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 export function InsuranceScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatCalendarDate } = useDateFormat();
-  const hasVideos = useServices().config.videoBaseUrl !== null;
+  const { insuranceApplicationUrl, videoBaseUrl } = useServices().config;
+  const hasVideos = videoBaseUrl !== null;
   const isOnline = useIsOnline();
 
   return (
-    <Screen header={<ScreenHeader title={t('insurance.title')} />} footer={<ApplyButtons />}>
+    <Screen header={<ScreenHeader title={t('insurance.title')} />} footer={<ApplyButton />}>
       {hasVideos && !isOnline && (
         <Banner
           icon="cloud-offline"
@@ -36,6 +38,7 @@ export function InsuranceScreen(): ReactElement {
       {INSURANCE_VIDEOS.map((video) => (
         <VideoCard key={video.id} video={video} isPlayable={hasVideos} />
       ))}
+      {insuranceApplicationUrl === null && <TsMarkPageButton />}
       <ListGroup>
         <ListRow
           title={t('insurance.savePolicy.title')}

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
+import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { Note } from '@/components/common/Note';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Section } from '@/components/common/Section';
-import { ApplyButtons } from '@/components/insurance/ApplyButtons';
+import { ApplyButton } from '@/components/insurance/ApplyButton';
 import { Transcript } from '@/components/insurance/Transcript';
+import { TsMarkPageButton } from '@/components/insurance/TsMarkPageButton';
 import { VideoArea } from '@/components/insurance/VideoArea';
 import { getVideoUrl, INSURANCE_VIDEOS } from '@/data/insuranceVideos';
 import { useServices } from '@/hooks/appContext';
@@ -27,13 +29,17 @@ export function InsuranceVideoScreen(): ReactElement {
   if (!video) return <NotFoundScreen />;
 
   const url = videoBaseUrl === null ? null : getVideoUrl(videoBaseUrl, video, language);
-  const footer = nextVideo ? (
-    <Button
-      label={t('insurance.next', { title: nextVideo.title[language] })}
-      onPress={() => router.replace(`/insurance/${nextVideo.id}`)}
-    />
-  ) : (
-    <ApplyButtons />
+  const footer = (
+    <DoubleTapGuard stepKey={video.id}>
+      {nextVideo ? (
+        <Button
+          label={t('insurance.next', { title: nextVideo.title[language] })}
+          onPress={() => router.replace(`/insurance/${nextVideo.id}`)}
+        />
+      ) : (
+        <ApplyButton />
+      )}
+    </DoubleTapGuard>
   );
 
   return (
@@ -42,6 +48,7 @@ export function InsuranceVideoScreen(): ReactElement {
       <Section title={t(url === null ? 'insurance.keyPoints' : 'insurance.transcript')}>
         <Transcript video={video} hasTimestamps={url !== null} />
       </Section>
+      {video.id === 'ts-mark' && <TsMarkPageButton />}
       <Note
         icon="library-outline"
         text={t('insurance.sources', { sources: video.sources[language] })}

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { TS_MARK_URL } from '@/data/insuranceVideos';
 import { useServices } from '@/hooks/appContext';
 import { navigateToTab } from '@/hooks/navigation';
 import { useLinks } from '@/hooks/useLinks';
 
-/** Leads to the insurer's application page or, when none is configured, to the TS mark. */
-export function ApplyButtons(): ReactElement {
+/** Leads to the insurer's application page or, when none is configured, to the TS mark shops. */
+export function ApplyButton(): ReactElement {
   const { t } = useTranslation();
   const { insuranceApplicationUrl } = useServices().config;
   const { openWebPage } = useLinks();
@@ -23,18 +22,10 @@ export function ApplyButtons(): ReactElement {
     );
   }
   return (
-    <>
-      <Button
-        icon="storefront"
-        label={t('insurance.findShop')}
-        onPress={() => navigateToTab('/shops')}
-      />
-      <Button
-        variant="outline"
-        icon="open-outline"
-        label={t('insurance.tsMarkPage')}
-        onPress={() => openWebPage(TS_MARK_URL)}
-      />
-    </>
+    <Button
+      icon="storefront"
+      label={t('insurance.findShop')}
+      onPress={() => navigateToTab('/shops')}
+    />
   );
 }
