@@ -49,7 +49,7 @@ describe('searchMunicipalities', () => {
     expect(searchNames('Fuchu, Tokyo')).toEqual(['東京都府中市']);
   });
 
-  it('does not take 東京都 for 京都', () => {
+  it('does not match 東京都 for the query 京都', () => {
     expect(searchNames('京都').filter((name) => name.startsWith('東京都'))).toEqual([]);
   });
 

@@ -21,7 +21,7 @@ const manifestSchema = z.object({
 });
 const chunkSchema = z.array(shopSchema);
 
-export type ShopCacheStorage = {
+type ShopCacheStorage = {
   /** Returns null when there is no cache or a part of it is damaged. */
   load(): Promise<ShopCache | null>;
   /** Replaces the cache atomically. */

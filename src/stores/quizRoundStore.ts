@@ -27,7 +27,7 @@ export type QuizRoundState = {
 };
 
 /** The state of one round screen. The result is saved as soon as the last question is answered. */
-export type QuizRoundStore = StoreApi<QuizRoundState> & {
+type QuizRoundStore = StoreApi<QuizRoundState> & {
   answer(optionIndex: number): void;
   advance(): void;
   saveResult(): Promise<void>;

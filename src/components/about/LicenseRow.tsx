@@ -20,10 +20,12 @@ export function LicenseRow({ packageLicense }: Props): ReactElement {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.row}
       >
-        <AppText style={styles.name}>{name}</AppText>
-        <AppText variant="caption" tone="secondary">
-          {license}
-        </AppText>
+        <View style={styles.summary}>
+          <AppText>{name}</AppText>
+          <AppText variant="caption" tone="secondary">
+            {license}
+          </AppText>
+        </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
       </Touchable>
       {isExpanded && (
@@ -43,6 +45,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  name: { flex: 1, minWidth: 0 },
+  summary: { flex: 1 },
   text: { paddingBottom: spacing.lg },
 });

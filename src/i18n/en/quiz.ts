@@ -11,7 +11,7 @@ export const quiz = {
     action: 'Take the quiz',
   },
   greeting: {
-    first: 'How well do you know the rules of the road? I’ve got {{total}} questions for you.',
+    first: 'Know the rules of the road? Try {{total}} questions!',
     again: 'Welcome back! Ready for another {{total}} questions?',
   },
   stats: { best: 'Best score', learned: 'Questions learnt' },

@@ -79,7 +79,7 @@ export const quiz: Translation<typeof english> = {
     clearSearch: '検索をクリア',
     matchCount_other: '{{count}}件',
     noMatch: {
-      title: '見つかりませんでした',
+      title: 'ルールが見つかりません',
       message:
         '「ライト」など、短い言葉で探してみてください。掲載しているのは主な違反だけで、ここにない行為も違反になることがあります。',
     },

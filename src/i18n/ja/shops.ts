@@ -29,7 +29,7 @@ export const shops: Translation<typeof english> = {
   mapIssues: {
     notConfigured: { title: '地図は利用できません', message: 'このバージョンは一覧表示のみです。' },
     offline: { title: '地図には通信が必要です', message: '保存済みのお店を表示しています。' },
-    notLoaded: { title: '地図を読み込めませんでした', message: '右上のボタンで再試行できます。' },
+    notLoaded: { title: '地図を表示できません', message: '右上のボタンで再試行できます。' },
   },
   footer: {
     accuracy: '登録情報は実際と異なる場合があります',
@@ -50,7 +50,7 @@ export const shops: Translation<typeof english> = {
       malformed: '受け取ったデータを読み取れませんでした。',
       oversized: '受け取ったデータが大きすぎます。',
       empty: '現在、登録されているお店がありません。',
-      notConfigured: '登録データに接続されていません。',
+      notConfigured: 'このバージョンでは、安全整備店のデータを利用できません。',
     },
     searchMaps: 'マップで自転車店を探す',
     openRegistry: '登録団体のサイトを見る',
@@ -78,7 +78,7 @@ export const shops: Translation<typeof english> = {
     hint: '漢字・かな・ローマ字で探せます。\n例：世田谷、せたがや、Setagaya',
     lastMunicipality: '前回の場所',
     resultCount_other: '{{count}}件見つかりました',
-    noResults: '見つかりませんでした',
+    noResults: '場所が見つかりません',
     noResultsHint: '駅名や地区名では探せません。\n市区町村名でお試しください。',
     credit: '地名データ：© OpenStreetMap contributors (ODbL)、GeoNames (CC BY 4.0)',
   },
