@@ -35,7 +35,7 @@ describe('storage format 1', () => {
     expect(checks.draft.getState()).toMatchObject(values.checkDraft);
     expect(shops.getState()).toMatchObject({
       cache: { shops: values['shops/chunks/1/0'] },
-      lastPlace: values['shops/place'],
+      lastMunicipality: values['shops/place'],
     });
   });
 
