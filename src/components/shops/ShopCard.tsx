@@ -29,7 +29,7 @@ export function ShopCard({ shop, distanceM, onClose }: Props): ReactElement {
     <Card variant="pastel">
       <View style={styles.titleRow}>
         <View style={styles.title}>
-          <AppText role="heading" variant="heading" style={styles.name}>
+          <AppText selectable role="heading" variant="heading" style={styles.name}>
             {name}
           </AppText>
           <AppText variant="bodyStrong" tone="accent">
