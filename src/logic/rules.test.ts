@@ -1,4 +1,5 @@
 import { BLUE_TICKETS } from '@/data/rules/blueTickets';
+import { CRIMINAL_OFFENCES } from '@/data/rules/criminalOffences';
 
 import { searchRules } from './rules';
 
@@ -27,6 +28,14 @@ describe('searchRules', () => {
 
   it('finds a ticket by its official name', () => {
     expect(searchTicketIds('並進禁止違反')).toEqual(['abreast']);
+  });
+
+  it.each(['青切符', '反則金', 'blue ticket', 'fine'])('finds every ticket by "%s"', (query) => {
+    expect(searchRules(BLUE_TICKETS, query)).toEqual(BLUE_TICKETS);
+  });
+
+  it.each(['赤切符', 'red ticket'])('finds every criminal offence by "%s"', (query) => {
+    expect(searchRules(CRIMINAL_OFFENCES, query)).toEqual(CRIMINAL_OFFENCES);
   });
 
   it('requires every word, in any order', () => {

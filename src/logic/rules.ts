@@ -27,7 +27,12 @@ export type CriminalOffence = Rule & {
   source: LocalizedText;
 };
 
-type SearchableEntry = RuleEntry & Partial<Rule & BlueTicket>;
+type SearchableEntry = RuleEntry & Partial<BlueTicket & CriminalOffence>;
+
+/** Keywords that every entry of one kind shares. Riders call both kinds of payment a fine. */
+const BLUE_TICKET_KEYWORDS =
+  '青切符 あおきっぷ 反則金 はんそくきん 罰金 ばっきん blue tickets fines';
+const CRIMINAL_OFFENCE_KEYWORDS = '赤切符 あかきっぷ 罰金 ばっきん criminal red tickets fines';
 
 /** Folds `text` to hiragana, and drops digit separators and currency symbols. */
 function normalizeText(text: string): string {
@@ -36,11 +41,12 @@ function normalizeText(text: string): string {
 }
 
 function getSearchText(entry: SearchableEntry): string {
-  const { title, detail, officialName, amountYen, maxAmountYen, keywords } = entry;
+  const { title, detail, officialName, amountYen, maxAmountYen, maxFineYen, keywords } = entry;
   const amounts = [amountYen, maxAmountYen].filter(Boolean).map((amount) => `${amount}円 yen`);
-  return normalizeText(
-    [title.ja, title.en, detail?.ja, detail?.en, officialName, keywords, ...amounts].join(' '),
-  );
+  const texts = [title.ja, title.en, detail?.ja, detail?.en, officialName, keywords, ...amounts];
+  if (amountYen) texts.push(BLUE_TICKET_KEYWORDS);
+  if (maxFineYen) texts.push(CRIMINAL_OFFENCE_KEYWORDS);
+  return normalizeText(texts.join(' '));
 }
 
 /** Returns the `entries` that contain every word of `query`, in either language. */
