@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { createDevicePhotos } from './photos';
@@ -63,6 +63,18 @@ test('another field leaves the pending result unread', async () => {
 test('list reports the size of written bytes', async () => {
   await photos.writeBytes('restored.jpg', Uint8Array.of(1, 2, 3));
   expect(await photos.list()).toEqual([{ name: 'restored.jpg', byteCount: 3 }]);
+});
+
+test('a failed write leaves no partial photo', async () => {
+  const { write } = File.prototype;
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function writePartially(bytes) {
+    write.call(this, bytes.slice(0, 1));
+    throw new Error('Disk full');
+  });
+
+  await expect(photos.writeBytes('restored.jpg', Uint8Array.of(1, 2, 3))).rejects.toThrow();
+
+  expect(await photos.list()).toEqual([]);
 });
 
 test('a name with a path is rejected', async () => {

@@ -63,7 +63,13 @@ export function createDevicePhotos(): Photos {
     getUri: (name) => getPhotoFile(name).uri,
     readBase64: async (name) => getPhotoFile(name).base64(),
     readBytes: async (name) => getPhotoFile(name).bytes(),
-    writeBytes: async (name, bytes) => getPhotoFile(name).write(bytes),
+    async writeBytes(name, bytes) {
+      const photoFile = getPhotoFile(name);
+      // The move is a rename, so a kill cannot leave a partial file under the photo's name.
+      const temporaryFile = new File(Paths.cache, name);
+      temporaryFile.write(bytes);
+      await temporaryFile.move(photoFile, { overwrite: true });
+    },
     list: async () =>
       openPhotoDirectory()
         .list()
