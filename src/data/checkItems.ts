@@ -40,7 +40,7 @@ export const CHECK_ITEMS: Record<BikePart, CheckItem> = {
       {
         text: {
           en: 'Press each tyre hard with your thumb. It should barely dent.',
-          ja: '親指で強く押しても、少しへこむ程度の空気が入っている',
+          ja: '親指で強く押しても、少し沈む程度の空気が入っている',
         },
       },
       { text: { en: 'There is tread left all the way round.', ja: '全周に溝が残っている' } },
@@ -59,7 +59,7 @@ export const CHECK_ITEMS: Record<BikePart, CheckItem> = {
       {
         text: {
           en: 'Rock each wheel from side to side. Nothing should feel loose.',
-          ja: '車輪を左右にゆすっても、がたつかない',
+          ja: '車輪を左右にゆすっても、ガタつかない',
         },
       },
       {
@@ -126,7 +126,7 @@ export const CHECK_ITEMS: Record<BikePart, CheckItem> = {
           ja: 'ペダルやクランクに曲がり、割れがない',
         },
       },
-      { text: { en: 'They turn smoothly and aren’t loose.', ja: 'がたつかず、なめらかに回る' } },
+      { text: { en: 'They turn smoothly and aren’t loose.', ja: 'ガタつかず、なめらかに回る' } },
       { text: { en: 'Your feet don’t slip on them.', ja: '足をのせてもすべらない' } },
       {
         equipment: 'eAssist',

@@ -30,13 +30,13 @@ async function previewAtCap(app: PreviewPage): Promise<void> {
 export const scenes: Scenes = {
   async storage(app) {
     await openWithSamples(app, '/settings');
-    await app.page.getByText(app.t('safety.notes.storage')).scrollIntoViewIfNeeded();
+    await app.scrollToText(app.t('safety.notes.storage'));
   },
-  async storageFailed({ page, open, t }) {
+  async storageFailed({ page, open, scrollToText, t }) {
     await open('/');
     await page.evaluate(() => void (preview.services.keyValueStore.isLocked = true));
     await open('/settings');
-    await page.getByText(t('backup.storage.failed')).scrollIntoViewIfNeeded();
+    await scrollToText(t('backup.storage.failed'));
   },
   privacy: ({ open }) => open('/settings/privacy'),
   overview: (app) => openWithSamples(app, BACKUP_PATH),

@@ -55,7 +55,7 @@ export const backup: Translation<typeof english> = {
     itemCount: '全{{itemCount}}件',
     newCount: '{{newCount}}件追加',
     nothingToAdd: '追加なし',
-    mergeNote: '端末にないデータだけを追加します。今ある記録は上書きしません。',
+    mergeNote: '端末にないデータだけを追加します。今ある記録は変わりません。',
     upToDate: {
       title: '追加するデータはありません',
       message: 'このファイルの記録は、すべて端末にあります。',

@@ -26,7 +26,7 @@ export const history: Translation<typeof english> = {
     nearTitle: '履歴 {{rideCount}} / {{maxCount}}件',
     nearMessage: '{{maxCount}}件を超えると、古い記録から順に削除されます。',
     fullTitle: '履歴が上限の{{maxCount}}件です',
-    fullMessage: '次の走行を保存すると、{{date}}の記録（{{km}} km）が削除されます。',
+    fullMessage: '次の走行を保存すると、{{date}}の記録（{{km}}km）が削除されます。',
     backUp: 'バックアップする',
   },
   empty: {
@@ -46,7 +46,7 @@ export const history: Translation<typeof english> = {
   },
   deletion: {
     title: 'この記録を削除しますか？',
-    message: '{{date}}の記録（{{km}} km）とルートを削除します。元には戻せません。',
+    message: '{{date}}の記録（{{km}}km）とルートを削除します。元には戻せません。',
     done: '記録を削除しました',
     hint: '左にスワイプすると削除できます。',
   },

@@ -32,8 +32,9 @@ export function SafetyNoticeScreen(): ReactElement {
     if (await settings.update({ noticeAccepted: true })) router.replace('/');
   }
 
-  const footer = (
-    <>
+  // Inside the scrolling content, so that a small screen shows every warning before the tick.
+  const consentForm = (
+    <View style={styles.form}>
       <Touchable
         role="checkbox"
         aria-checked={isUnderstood}
@@ -47,14 +48,11 @@ export function SafetyNoticeScreen(): ReactElement {
         </AppText>
       </Touchable>
       <Button label={t('safety.continue')} isDisabled={!isUnderstood} onPress={acceptNotice} />
-    </>
+    </View>
   );
 
   return (
-    <Screen
-      header={!isFirstLaunch && <ScreenHeader title={t('safety.title')} />}
-      footer={isFirstLaunch && footer}
-    >
+    <Screen header={!isFirstLaunch && <ScreenHeader title={t('safety.title')} />}>
       <View style={styles.hero}>
         <Mascot size={132} />
         <AppText role="heading" variant="display" isCentered>
@@ -75,6 +73,7 @@ export function SafetyNoticeScreen(): ReactElement {
         variant="text"
         onPress={() => router.push('/safety/notes')}
       />
+      {isFirstLaunch && consentForm}
     </Screen>
   );
 }
@@ -82,6 +81,7 @@ export function SafetyNoticeScreen(): ReactElement {
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.sm },
   warning: { paddingVertical: spacing.xs },
+  form: { gap: spacing.sm, marginTop: 'auto' },
   consent: {
     minHeight: touchTarget.regular,
     flexDirection: 'row',
