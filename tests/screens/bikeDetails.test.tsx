@@ -1,6 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { press, pressInDialog, renderApp } from '../support/renderApp';
+import { flushPromises, press, pressInDialog, renderApp } from '../support/renderApp';
 import { renderWithBike } from '../support/renderBikes';
 
 const NO_INSURANCE = { insurer: '', policyNo: '', validUntil: null, claimsPhone: '' };
@@ -21,6 +21,36 @@ describe('the list', () => {
     await renderWithBike({ insurance: { ...NO_INSURANCE, validUntil } });
     expect(screen.getByText(expectedLabel)).toBeVisible();
   });
+});
+
+describe('a double tap', () => {
+  async function pressTwice(name) {
+    const button = screen.getByRole('button', { name });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushPromises();
+  }
+
+  test.each([/^Sample commuter/, /^Police card/, 'Add another bike'])(
+    'on %s in the list opens one screen',
+    async (name) => {
+      await renderWithBike();
+      await pressTwice(name);
+      await press('Back');
+      expect(screen).toHavePathname('/bikes');
+    },
+  );
+
+  test.each(['Edit', 'Police card', 'View photo 1: Bike photos'])(
+    'on %s in the details opens one screen',
+    async (name) => {
+      await renderWithBike({ photoNames: ['side.jpg'] });
+      await press(/^Sample commuter/);
+      await pressTwice(name);
+      await press('Back');
+      expect(screen).toHavePathname('/bike/sample-commuter');
+    },
+  );
 });
 
 describe('the details', () => {

@@ -21,7 +21,7 @@ export function BikeCard({ bike }: Props): ReactElement {
   const makerAndModel = formatMakerAndModel(bike);
   return (
     <Card variant="pastel" style={styles.card}>
-      <Touchable onPress={() => router.push(`/bike/${bike.id}`)} style={styles.summary}>
+      <Touchable onPress={() => router.navigate(`/bike/${bike.id}`)} style={styles.summary}>
         <BikeThumbnail bike={bike} size={84} />
         <View style={styles.text}>
           <AppText variant="heading">{bike.nickname}</AppText>
@@ -39,7 +39,7 @@ export function BikeCard({ bike }: Props): ReactElement {
         accessibilityLabel={t('bikes.policeCard.openFor', { nickname: bike.nickname })}
         icon="id-card-outline"
         variant="outline"
-        onPress={() => router.push(`/bike/${bike.id}/police-card`)}
+        onPress={() => router.navigate(`/bike/${bike.id}/police-card`)}
       />
     </Card>
   );

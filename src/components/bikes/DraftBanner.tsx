@@ -21,7 +21,11 @@ export function DraftBanner(): ReactElement | null {
   const href = isSavedBike ? (`/bike/${draft.id}/edit` as const) : '/bike/new';
   return (
     <Banner icon="create" title={t('bikes.draft.title')} message={t('bikes.draft.message')}>
-      <Button label={t('bikes.draft.resume')} variant="white" onPress={() => router.push(href)} />
+      <Button
+        label={t('bikes.draft.resume')}
+        variant="white"
+        onPress={() => router.navigate(href)}
+      />
     </Banner>
   );
 }

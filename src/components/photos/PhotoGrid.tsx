@@ -26,7 +26,7 @@ export function PhotoGrid({ label, names, onRemove }: Props): ReactElement {
         <View key={name} style={styles.cell}>
           <Touchable
             aria-label={t('bikes.photos.view', { label, number: index + 1 })}
-            onPress={() => router.push(`/photo/${name}`)}
+            onPress={() => router.navigate(`/photo/${name}`)}
           >
             <Photo name={name} style={styles.photo} />
           </Touchable>

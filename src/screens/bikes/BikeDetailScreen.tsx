@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BikeFormSection } from '@/components/bikes/BikeForm';
@@ -17,21 +17,18 @@ import { Section } from '@/components/common/Section';
 import { useStores } from '@/hooks/appContext';
 import { navigateBack } from '@/hooks/navigation';
 import { useRouteBike } from '@/hooks/useRouteBike';
-import type { Bike } from '@/logic/bike';
 import { NotFoundScreen } from '@/screens/app/NotFoundScreen';
 
 export function BikeDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { bikes, dialogs } = useStores();
-  // Keeps a deleted bike on the screen during the closing transition.
-  const [deletedBike, setDeletedBike] = useState<Bike>();
-  const bike = useRouteBike() ?? deletedBike;
+  const bike = useRouteBike();
   if (!bike) return <NotFoundScreen />;
 
   const { id, nickname, antiTheftRegNo, frameNo } = bike;
 
   function openForm(section?: BikeFormSection): void {
-    router.push({ pathname: '/bike/[id]/edit', params: { id, section } });
+    router.navigate({ pathname: '/bike/[id]/edit', params: { id, section } });
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -43,8 +40,9 @@ export function BikeDetailScreen(): ReactElement {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    setDeletedBike(bike);
-    if (await bikes.remove(id)) navigateBack();
+    // Leaving first keeps the not-found screen from appearing during the transition.
+    navigateBack();
+    await bikes.remove(id);
   }
 
   return (
@@ -58,7 +56,7 @@ export function BikeDetailScreen(): ReactElement {
         <Button
           label={t('bikes.policeCard.open')}
           icon="id-card-outline"
-          onPress={() => router.push(`/bike/${id}/police-card`)}
+          onPress={() => router.navigate(`/bike/${id}/police-card`)}
         />
       }
     >

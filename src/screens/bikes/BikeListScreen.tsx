@@ -24,7 +24,7 @@ export function BikeListScreen(): ReactElement {
         <Button
           label={t(isEmpty ? 'bikes.add' : 'bikes.addAnother')}
           icon="add"
-          onPress={() => router.push('/bike/new')}
+          onPress={() => router.navigate('/bike/new')}
         />
       }
     >
