@@ -35,6 +35,15 @@ it('ignores a closed incident', () => {
   expect(getAdvice({ incidents: [{ ...incident, closed: true }] }).kind).toBe('tip');
 });
 
+it('ignores a blank incident from an earlier day', () => {
+  expect(getAdvice({ incidents: [incident], today: '2027-01-12' }).kind).toBe('tip');
+});
+
+it('returns an incident with a ticked step from an earlier day', () => {
+  const incidents = [{ ...incident, stepsDone: [1] }];
+  expect(getAdvice({ incidents, today: '2027-01-12' }).kind).toBe('incident');
+});
+
 it('ranks a fault above expiring insurance', () => {
   const advice = getAdvice({ checks: [bellCheck], bikes: [expiringBike] });
   expect(advice).toMatchObject({ kind: 'fault', checkId: 'bell', faultCount: 1 });

@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit/array';
 
 import type { Bike } from './bike';
 import { type CheckSession, findOpenFaults, isUnsafeToRide } from './check';
-import type { Incident } from './incident';
+import { type Incident, isIncidentBlank } from './incident';
 import { getInsuranceStatus } from './insurance';
 import { DAY_MS, toCalendarDate } from './time';
 
@@ -32,8 +32,13 @@ function toDayIndex(calendarDate: string): number {
   return Date.parse(calendarDate) / DAY_MS;
 }
 
-function findIncidentAdvice({ incidents }: AdviceInput): Advice | undefined {
-  const incident = incidents.find(({ closed }) => !closed);
+/** Reading a guide creates a blank incident, so a blank one counts only on its first day. */
+function findIncidentAdvice(input: AdviceInput): Advice | undefined {
+  const isCreatedToday = ({ createdAt }: Incident): boolean =>
+    toCalendarDate(createdAt, input.utcOffsetMinutes) === input.today;
+  const incident = input.incidents
+    .filter(({ closed }) => !closed)
+    .find((candidate) => !isIncidentBlank(candidate) || isCreatedToday(candidate));
   return incident && { kind: 'incident', incident };
 }
 

@@ -1,4 +1,4 @@
-import { createIncident, incidentSchema } from './incident';
+import { createIncident, incidentSchema, isIncidentBlank } from './incident';
 
 const NOW_MS = Date.parse('2027-01-10T16:30:00Z');
 
@@ -18,3 +18,15 @@ test.each(['2027-01-11T01:30Z', '2027-02-30T01:30', '2027-01-11'])(
     expect(incidentSchema.safeParse(incident).success).toBe(false);
   },
 );
+
+test.each(['accident', 'theft'])('a new %s is blank', (kind) => {
+  expect(isIncidentBlank(createIncident(kind, NOW_MS, 540))).toBe(true);
+});
+
+test.each([
+  ['accident', { photoNames: ['scene.jpg'] }],
+  ['accident', { otherParty: { name: 'Sato' } }],
+  ['theft', { lockStatus: 'unknown' }],
+])('the %s with %j is not blank', (kind, changes) => {
+  expect(isIncidentBlank({ ...createIncident(kind, NOW_MS, 540), ...changes })).toBe(false);
+});

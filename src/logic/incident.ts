@@ -105,6 +105,17 @@ export function isIncidentOngoing(incident: Incident, nowMs: number): boolean {
   return !incident.closed && ageMs < ONGOING_DURATION_MS[incident.kind];
 }
 
+/** Returns whether the rider has ticked or entered nothing, as after only reading the guide. */
+export function isIncidentBlank(incident: Incident): boolean {
+  const { stepsDone, photoNames, location, policeStation, reportNo, notes } = incident;
+  const commonValues = [stepsDone, photoNames, location, policeStation, reportNo, notes];
+  const kindValues =
+    incident.kind === 'accident'
+      ? [incident.witnesses, ...Object.values(incident.otherParty)]
+      : [incident.parkedAt, incident.lockStatus];
+  return [...commonValues, ...kindValues].every((value) => value === null || value.length === 0);
+}
+
 /** Returns whether `position` is recent enough to present as where the rider is. */
 export function isPositionCurrent(position: Position, nowMs: number): boolean {
   return nowMs - Date.parse(position.recordedAt) <= MAX_CURRENT_POSITION_AGE_MS;

@@ -20,13 +20,14 @@ describe('resumeOrCreate', () => {
   });
 
   test.each([
-    [[], 1],
-    [[1], 0],
+    [{}, 1],
+    [{ stepsDone: [1] }, 0],
+    [{ notes: 'Green signal' }, 0],
   ])(
-    'with stepsDone = %j, resuming an accident requests %i fixes',
-    async (stepsDone, expectedCount) => {
+    'after the changes %j, resuming an accident requests %i fixes',
+    async (changes, expectedCount) => {
       const { services, stores } = await launchStores();
-      stores.incidents.update(stores.incidents.create('accident', []), { stepsDone });
+      stores.incidents.update(stores.incidents.create('accident', []), changes);
       const fixSpy = jest.spyOn(services.location, 'getCurrentFix');
       stores.incidents.resumeOrCreate('accident', []);
       expect(fixSpy).toHaveBeenCalledTimes(expectedCount);

@@ -9,6 +9,7 @@ import {
   createIncident,
   type Incident,
   type IncidentKind,
+  isIncidentBlank,
   isIncidentOngoing,
 } from '@/logic/incident';
 import { toTimestamp } from '@/logic/time';
@@ -139,8 +140,8 @@ export function createIncidentStore({ services, database, runWrite }: StoreConte
         .getState()
         .records.find((record) => record.kind === kind && isIncidentOngoing(record, clock.now()));
       if (!ongoingIncident) return create(kind, bikes);
-      // With no step ticked, the rider may only have read the guide, somewhere else.
-      if (ongoingIncident.kind === 'accident' && ongoingIncident.stepsDone.length === 0) {
+      // The rider may have read the guide somewhere else before the accident.
+      if (ongoingIncident.kind === 'accident' && isIncidentBlank(ongoingIncident)) {
         void locate(ongoingIncident);
       }
       return ongoingIncident;
