@@ -11,6 +11,9 @@ export type CheckDraftStore = StoreApi<CheckDraft> & {
   load(savedIds: readonly string[]): Promise<void>;
   selectBike(bikeId: string): Promise<boolean>;
   updateResult(itemId: number, changes: Partial<Omit<CheckResult, 'itemId'>>): Promise<boolean>;
+  /** Clears the answers and notes, and keeps the chosen bike. */
+  clearResults(): Promise<boolean>;
+  /** Removes the stored draft, and starts one with a new ID. */
   reset(): Promise<boolean>;
 };
 
@@ -46,6 +49,7 @@ export function createCheckDraftStore({ database, runWrite }: StoreContext): Che
           result.itemId === itemId ? { ...result, ...changes } : result,
         ),
       })),
+    clearResults: () => updateDraft(({ bikeId }) => ({ ...createCheckDraft(), bikeId })),
     reset: () => runWrite(removeDraft),
   };
 }

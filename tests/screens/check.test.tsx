@@ -91,6 +91,15 @@ describe('a check in progress', () => {
     expect(screen.getAllByText('Unchecked')).toHaveLength(CHECK_ITEM_COUNT);
   });
 
+  it('keeps the chosen bike after Start again', async () => {
+    const { stores } = await renderWithSamples('/check');
+    await act(() => stores.checks.draft.selectBike('sample-shopper'));
+    await act(() => stores.checks.draft.updateResult(1, { status: 'ok' }));
+    await press('Start again');
+    await pressInDialog('Clear answers');
+    expect(screen.getByText('Sample shopper')).toBeOnTheScreen();
+  });
+
   it('is saved for the chosen bike', async () => {
     const { stores } = await renderWithSamples('/check');
     await press('Change bike');

@@ -50,7 +50,7 @@ export function CheckListScreen(): ReactElement {
       cancelLabel: t('check.discard.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed) await checks.draft.reset();
+    if (isConfirmed) await checks.draft.clearResults();
   }
 
   return (
