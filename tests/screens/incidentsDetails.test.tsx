@@ -33,6 +33,11 @@ describe('accident details', () => {
     expect(screen.getByLabelText(label)).toHaveDisplayValue('見本 １２３');
   });
 
+  test('the name field keeps the keyboard suggestions for kanji input', async () => {
+    await openDetails('accident');
+    expect(screen.getByLabelText('Name')).not.toHaveProp('autoCorrect', false);
+  });
+
   test('an incomplete phone number gets a message at its field', async () => {
     await openDetails('accident');
     await typeText('Phone', '090-12');

@@ -8,7 +8,10 @@ const DEFAULT_MAX_LENGTH = 200;
 
 type Props = ComponentProps<typeof Field> & { value: string };
 
-/** A text field about other people and places, so it offers no autofill of the rider's own data. */
+/**
+ * A text field about other people and places, so it offers no autofill of the rider's own data.
+ * `autoCorrect` stays on: turning it off asks Android to hide suggestions, which kanji input needs.
+ */
 export function DetailField({
   maxLength = DEFAULT_MAX_LENGTH,
   error,
@@ -19,7 +22,6 @@ export function DetailField({
   return (
     <Field
       autoComplete="off"
-      autoCorrect={fieldProps.multiline === true}
       maxLength={maxLength}
       error={isFull ? t('incidents.details.lengthLimit', { maxLength }) : error}
       {...fieldProps}
