@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { HOUR_MS, MINUTE_MS } from '@/logic/time';
 
@@ -116,6 +116,21 @@ describe('position', () => {
     services.clock.advance(6 * MINUTE_MS);
     await relaunch(`/incidents/${getIncident().id}`);
     expect(screen.getByText(/^Where you were/)).toBeVisible();
+  });
+
+  test('is marked as outdated on the return from a long call', async () => {
+    const { services } = await openGuide('accident');
+    await act(async () => services.lifecycle.setForeground(false));
+    services.clock.advance(6 * MINUTE_MS);
+    await act(async () => services.lifecycle.setForeground(true));
+    expect(screen.getByText(/^Where you were/)).toBeVisible();
+  });
+
+  test('shows that an update is pending', async () => {
+    const { services } = await openGuide('accident');
+    services.location.getCurrentFix = () => new Promise(() => {});
+    await press('Update position');
+    expect(screen.getByText('Finding your position…')).toBeVisible();
   });
 
   test('cannot be replaced an hour after the accident', async () => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -18,22 +18,28 @@ type Props = { accident: Accident };
 /** The coordinates to read to the operator, or what to say without them. */
 export function CurrentPosition({ accident }: Props): ReactElement {
   const { t } = useTranslation();
-  const { clock, links } = useServices();
+  const { clock, lifecycle, links } = useServices();
   const { incidents, locationAccess } = useStores();
   const isLocating = useStore(incidents, (state) => state.isLocating);
   const access = useStore(locationAccess, (state) => state.access);
+  const { position } = accident;
+  // Re-evaluated on the return from a call, which can outlast the position.
+  const isCurrent = useSyncExternalStore(
+    lifecycle.subscribe,
+    () => position !== null && isPositionCurrent(position, clock.now()),
+  );
 
   async function requestPosition(): Promise<void> {
     if (access === 'undetermined') await locationAccess.request();
     await incidents.locate(accident);
   }
 
-  if (accident.position) {
-    const isCurrent = isPositionCurrent(accident.position, clock.now());
+  if (position) {
+    const status = isCurrent ? 'current' : 'outdated';
     return (
       <PositionCard
-        title={t(`incidents.position.${isCurrent ? 'current' : 'outdated'}`)}
-        position={accident.position}
+        title={t(`incidents.position.${isLocating ? 'locating' : status}`)}
+        position={position}
       >
         <IconButton
           icon="refresh"
