@@ -48,6 +48,13 @@ describe('emergency calls', () => {
     expect(services.links.openedUrls).toEqual(['tel:0120123456']);
   });
 
+  test('the police card dials the claims number', async () => {
+    const { services } = await openGuide('accident', { bikes: [commuter] });
+    await press(/^Police card/);
+    await press('Call insurer');
+    expect(services.links.openedUrls).toEqual(['tel:0120123456']);
+  });
+
   test('the insurer step has no call button without a claims number', async () => {
     await openGuide('accident');
     await press('Details: Tell your insurer');

@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { commuter, openGuide, shopper } from '../support/incidents';
-import { press, pressInDialog, renderApp } from '../support/renderApp';
+import { press, pressInDialog, renderApp, typeText } from '../support/renderApp';
 
 describe('the bike of an incident', () => {
   test('is asked for when several are saved', async () => {
@@ -35,6 +35,14 @@ describe('the bike of an incident', () => {
     await openGuide('theft');
     await press('Add your bike');
     expect(screen).toHavePathname('/bike/new');
+  });
+
+  test('can be given a missing number from the guide', async () => {
+    await openGuide('theft', { bikes: [{ ...commuter, frameNo: '' }] });
+    await press('Add numbers');
+    await typeText('Frame no.', 'NEW123');
+    await press('Save');
+    expect(screen.getByText('NEW123')).toBeVisible();
   });
 
   test('keeps its details after the bike is deleted', async () => {

@@ -48,7 +48,7 @@ export function IncidentBike({ incident, isCompact = false }: Props): ReactEleme
     return (
       <Section title={t(`incidents.bike.question.${incident.kind}`)}>
         <BikeChooser bikes={bikes} onChoose={chooseBike} />
-        {isChanging && (
+        {isChanging ? (
           <>
             <Button
               variant="soft"
@@ -61,15 +61,26 @@ export function IncidentBike({ incident, isCompact = false }: Props): ReactEleme
               onPress={() => setIsChanging(false)}
             />
           </>
+        ) : (
+          <Note text={t('incidents.bike.notListed')} />
         )}
       </Section>
     );
   }
 
+  const isNumberMissing = !incident.bike.antiTheftRegNo || !incident.bike.frameNo;
   return (
     <>
       <PoliceCard bike={incident.bike} isCompact={isCompact} />
       {!savedBike && <Note text={t('incidents.bike.deleted')} />}
+      {savedBike && isNumberMissing && !incident.closed && (
+        <Button
+          variant="soft"
+          icon="add"
+          label={t('bikes.detail.missingNumbers.action')}
+          onPress={() => router.navigate(`/bike/${savedBike.id}/edit?section=identification`)}
+        />
+      )}
       {savedBike && !isCompact && <BikePhotoSections bike={savedBike} isBilingual />}
       {savedBike && isCompact && (
         <Button

@@ -52,6 +52,7 @@ export const incidents: Translation<typeof english> = {
     change: '自転車を変更',
     deleted: 'この自転車はマイ自転車から削除されています。情報はこの記録に残ります。',
     other: 'どれでもない',
+    notListed: '一覧にないときは、選ばずに進められます。',
     none: 'マイ自転車は未登録ですが、このまま進められます。自転車の番号は防犯登録カードに書かれています。',
   },
   record: {

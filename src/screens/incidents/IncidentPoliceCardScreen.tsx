@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CallInsurerButton } from '@/components/bikes/CallInsurerButton';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -17,6 +18,7 @@ export function IncidentPoliceCardScreen(): ReactElement {
   useKeepAwake('incidentPoliceCard');
   if (!incident) return <NotFoundScreen />;
 
+  const claimsPhone = incident.bike?.insurance.claimsPhone;
   return (
     <Screen
       header={
@@ -28,6 +30,7 @@ export function IncidentPoliceCardScreen(): ReactElement {
           />
         </ScreenHeader>
       }
+      footer={claimsPhone ? <CallInsurerButton claimsPhone={claimsPhone} /> : null}
     >
       <StatementCard incident={incident} />
       <IncidentBike incident={incident} />
