@@ -22,9 +22,11 @@ export function BikeCard({ bike }: Props): ReactElement {
   return (
     <Card variant="pastel" style={styles.card}>
       <Touchable onPress={() => router.navigate(`/bike/${bike.id}`)} style={styles.summary}>
-        <BikeThumbnail bike={bike} size={84} />
+        <BikeThumbnail bike={bike} size={72} />
         <View style={styles.text}>
-          <AppText variant="heading">{bike.nickname}</AppText>
+          <AppText variant="heading" numberOfLines={3}>
+            {bike.nickname}
+          </AppText>
           {makerAndModel ? (
             <AppText variant="caption" tone="secondary">
               {makerAndModel}

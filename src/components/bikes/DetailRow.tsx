@@ -18,7 +18,11 @@ export function DetailRow({ label, value, isCopyable = false }: Props): ReactEle
         <AppText variant="label" tone="secondary">
           {label}
         </AppText>
-        <AppText variant={value ? 'heading' : 'body'} tone={value ? 'default' : 'secondary'}>
+        <AppText
+          variant={value ? 'heading' : 'body'}
+          tone={value ? 'default' : 'secondary'}
+          maxFontSizeMultiplier={1.6}
+        >
           {value || t('bikes.notRecorded')}
         </AppText>
       </View>

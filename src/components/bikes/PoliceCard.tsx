@@ -33,7 +33,7 @@ export function PoliceCard({ bike, isCompact = false }: Props): ReactElement {
   return (
     <Card variant="white" style={styles.card}>
       <View>
-        <AppText role="heading" variant="figure">
+        <AppText role="heading" variant="figure" maxFontSizeMultiplier={1.3}>
           {bike.nickname}
         </AppText>
         {description ? <AppText variant="heading">{description}</AppText> : null}

@@ -35,7 +35,11 @@ export function PoliceCardRow({ field, value, isNumber = false, children }: Prop
         ) : null}
       </View>
       {value ? (
-        <AppText variant={isNumber ? 'figure' : 'title'} style={isNumber && styles.number}>
+        <AppText
+          variant={isNumber ? 'figure' : 'title'}
+          maxFontSizeMultiplier={1.4}
+          style={isNumber && styles.number}
+        >
           {value}
         </AppText>
       ) : (

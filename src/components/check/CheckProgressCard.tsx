@@ -22,7 +22,9 @@ export function CheckProgressCard({ bikeName, results, onChangeBike }: Props): R
     <Card variant="pastel" style={styles.card}>
       <View style={styles.row}>
         <View style={styles.summary}>
-          <AppText variant="heading">{bikeName ?? t('check.unnamedBike')}</AppText>
+          <AppText variant="heading" numberOfLines={3}>
+            {bikeName ?? t('check.unnamedBike')}
+          </AppText>
           <AppText variant="label" tone="secondary">
             {answerCount === 0
               ? t('check.intro')

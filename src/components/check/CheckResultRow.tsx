@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCheckItemTitles } from '@/hooks/useCheckItemTitles';
 import type { CheckResult } from '@/logic/check';
+import { spacing } from '@/theme/tokens';
 
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { StatusPill } from '../common/StatusPill';
-import { NumberBadge } from './NumberBadge';
+import { BADGE_SIZE, NumberBadge } from './NumberBadge';
 
 const PILLS = {
   ok: { icon: 'checkmark', tone: 'ok' },
@@ -23,31 +24,38 @@ export function CheckResultRow({ result, isRepaired = false, onPress }: Props): 
   const title = useCheckItemTitles().getTitle(result.itemId);
   const status = isRepaired ? 'repaired' : result.status;
   const statusLabel = t(`check.status.${status}`);
+  const note = result.note.trim();
 
   return (
-    <ListRow
-      title={title}
-      subtitle={result.note}
-      accessibilityLabel={[title, statusLabel, result.note.trim()]
-        .filter(Boolean)
-        .join(t('check.listSeparator'))}
-      leading={<NumberBadge value={result.itemId} />}
-      trailing={
-        <View style={styles.status}>
-          {status === 'unchecked' ? (
-            <AppText variant="label" tone="secondary">
-              {statusLabel}
-            </AppText>
-          ) : (
-            <StatusPill label={statusLabel} {...PILLS[status]} />
-          )}
-        </View>
-      }
-      onPress={onPress}
-    />
+    <View>
+      <ListRow
+        title={title}
+        accessibilityLabel={[title, statusLabel].join(t('check.listSeparator'))}
+        leading={<NumberBadge value={result.itemId} />}
+        trailing={
+          <View style={styles.status}>
+            {status === 'unchecked' ? (
+              <AppText variant="label" tone="secondary">
+                {statusLabel}
+              </AppText>
+            ) : (
+              <StatusPill label={statusLabel} {...PILLS[status]} />
+            )}
+          </View>
+        }
+        onPress={onPress}
+      />
+      {note ? (
+        <AppText variant="caption" tone="secondary" style={styles.note}>
+          {note}
+        </AppText>
+      ) : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   status: { maxWidth: '45%' },
+  // Starts under the title, and is outside the row so that it also spans the status column.
+  note: { marginLeft: BADGE_SIZE + spacing.md, marginBottom: spacing.md },
 });

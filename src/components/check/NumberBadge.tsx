@@ -5,6 +5,8 @@ import { colors, radius } from '@/theme/tokens';
 
 import { AppText } from '../common/AppText';
 
+export const BADGE_SIZE = 28;
+
 type Props = { value: number };
 
 export function NumberBadge({ value }: Props): ReactElement {
@@ -19,8 +21,8 @@ export function NumberBadge({ value }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {
-    width: 28,
-    height: 28,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -23,7 +23,7 @@ export function GuideProgressBar({ incident }: Props): ReactElement {
           accessibilityLabel={t('incidents.progress.title')}
         />
       </View>
-      <AppText variant="label" style={styles.count}>
+      <AppText variant="label" maxFontSizeMultiplier={1.4} style={styles.count}>
         {t('incidents.progress.count', { doneCount, stepCount })}
       </AppText>
     </View>

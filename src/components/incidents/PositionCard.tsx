@@ -28,7 +28,12 @@ export function PositionCard({ title, position, children }: Props): ReactElement
         </AppText>
         <View style={styles.coordinates}>
           {formatCoordinates(position, t).map((coordinate) => (
-            <AppText key={coordinate} variant="title" style={styles.coordinate}>
+            <AppText
+              key={coordinate}
+              variant="title"
+              maxFontSizeMultiplier={1.5}
+              style={styles.coordinate}
+            >
               {coordinate}
             </AppText>
           ))}

@@ -67,8 +67,10 @@ export function AlarmScreen(): ReactElement {
         </AppText>
         <AppText isCentered>{hint}</AppText>
       </View>
-      <Card>
+      <Card style={styles.note}>
         <Note icon="headset-outline" text={t('alarm.headphones')} />
+      </Card>
+      <Card style={styles.note}>
         <Note text={t('safety.notes.armband')} />
       </Card>
     </Screen>
@@ -77,4 +79,5 @@ export function AlarmScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   status: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  note: { paddingVertical: spacing.sm },
 });

@@ -112,7 +112,7 @@ function CheckItemForm({ result, results }: Props): ReactElement {
         submitBehavior="blurAndSubmit"
         label={t('check.item.note')}
         placeholder={t('check.item.notePlaceholder')}
-        hint={isNoteFull ? t('check.item.noteLimit', { maxLength: MAX_NOTE_LENGTH }) : undefined}
+        error={isNoteFull ? t('check.item.noteLimit', { maxLength: MAX_NOTE_LENGTH }) : undefined}
         maxLength={MAX_NOTE_LENGTH}
         value={note}
         onChangeText={changeNote}

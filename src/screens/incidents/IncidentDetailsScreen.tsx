@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormSection } from '@/components/bikes/FormSection';
 import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { Section } from '@/components/common/Section';
 import { AccidentFields } from '@/components/incidents/details/AccidentFields';
 import { DetailField } from '@/components/incidents/details/DetailField';
 import { TheftFields } from '@/components/incidents/details/TheftFields';
@@ -40,7 +40,7 @@ export function IncidentDetailsScreen(): ReactElement {
       ) : (
         <TheftFields theft={incident} />
       )}
-      <Section title={t('incidents.sections.police')}>
+      <FormSection title={t('incidents.sections.police')}>
         <DetailField
           label={t('incidents.fields.reportNo')}
           value={incident.reportNo}
@@ -51,8 +51,8 @@ export function IncidentDetailsScreen(): ReactElement {
           value={incident.policeStation}
           onChangeText={(policeStation) => incidents.update(incident, { policeStation })}
         />
-      </Section>
-      <Section title={t('incidents.details.photosAndNotes')}>
+      </FormSection>
+      <FormSection title={t('incidents.details.photosAndNotes')}>
         <IncidentPhotoField incident={incident} />
         <DetailField
           multiline
@@ -62,7 +62,7 @@ export function IncidentDetailsScreen(): ReactElement {
           value={incident.notes}
           onChangeText={(notes) => incidents.update(incident, { notes })}
         />
-      </Section>
+      </FormSection>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormSection } from '@/components/bikes/FormSection';
 import { DateField } from '@/components/common/DateField';
 import { IconButton } from '@/components/common/IconButton';
-import { Section } from '@/components/common/Section';
 import { useStores } from '@/hooks/appContext';
 import { useToday } from '@/hooks/useToday';
 import type { Accident } from '@/logic/incident';
@@ -42,7 +42,7 @@ export function AccidentFields({ accident }: Props): ReactElement {
         witnesses={accident.witnesses}
         onChange={(witnesses) => incidents.update(accident, { witnesses })}
       />
-      <Section title={t('incidents.sections.summary')}>
+      <FormSection title={t('incidents.sections.summary')}>
         <DateField
           mode="dateTime"
           label={t('incidents.fields.occurredAt')}
@@ -66,7 +66,7 @@ export function AccidentFields({ accident }: Props): ReactElement {
             />
           </PositionCard>
         )}
-      </Section>
+      </FormSection>
     </>
   );
 }

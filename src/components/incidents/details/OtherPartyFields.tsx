@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '@/components/common/Section';
+import { FormSection } from '@/components/bikes/FormSection';
 import type { Accident } from '@/logic/incident';
 
 import { DetailField, PhoneField } from './DetailField';
@@ -22,12 +22,12 @@ export function OtherPartyFields({ otherParty, onChange }: Props): ReactElement 
   }
 
   return (
-    <Section title={t('incidents.sections.otherParty')}>
+    <FormSection title={t('incidents.sections.otherParty')}>
       <DetailField autoCapitalize="words" {...getFieldProps('name')} />
       <PhoneField {...getFieldProps('phone')} />
       <DetailField {...getFieldProps('address')} />
       <DetailField {...getFieldProps('numberPlate')} />
       <DetailField {...getFieldProps('insurer')} />
-    </Section>
+    </FormSection>
   );
 }

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { FormSection } from '@/components/bikes/FormSection';
 import { AppText } from '@/components/common/AppText';
 import { DateField } from '@/components/common/DateField';
-import { Section } from '@/components/common/Section';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useStores } from '@/hooks/appContext';
 import { useToday } from '@/hooks/useToday';
 import { isDiscoveryBeforeParking, LOCK_STATUSES, type Theft } from '@/logic/incident';
+import { spacing } from '@/theme/tokens';
 
 import { DetailField } from './DetailField';
 
@@ -19,7 +21,7 @@ export function TheftFields({ theft }: Props): ReactElement {
   const today = useToday();
 
   return (
-    <Section title={t('incidents.sections.summary')}>
+    <FormSection title={t('incidents.sections.summary')}>
       <DateField
         mode="dateTime"
         label={t('incidents.fields.parkedAt')}
@@ -43,18 +45,24 @@ export function TheftFields({ theft }: Props): ReactElement {
         value={theft.location}
         onChangeText={(location) => incidents.update(theft, { location })}
       />
-      <AppText variant="label" tone="secondary">
-        {t('incidents.details.lockQuestion')}
-      </AppText>
-      <SegmentedControl
-        accessibilityLabel={t('incidents.details.lockQuestion')}
-        options={LOCK_STATUSES.map((value) => ({
-          value,
-          label: t(`incidents.lockStatus.${value}`),
-        }))}
-        selectedValue={theft.lockStatus}
-        onSelect={(lockStatus) => incidents.update(theft, { lockStatus })}
-      />
-    </Section>
+      <View style={styles.lockField}>
+        <AppText variant="label" tone="secondary">
+          {t('incidents.details.lockQuestion')}
+        </AppText>
+        <SegmentedControl
+          accessibilityLabel={t('incidents.details.lockQuestion')}
+          options={LOCK_STATUSES.map((value) => ({
+            value,
+            label: t(`incidents.lockStatus.${value}`),
+          }))}
+          selectedValue={theft.lockStatus}
+          onSelect={(lockStatus) => incidents.update(theft, { lockStatus })}
+        />
+      </View>
+    </FormSection>
   );
 }
+
+const styles = StyleSheet.create({
+  lockField: { gap: spacing.xs },
+});

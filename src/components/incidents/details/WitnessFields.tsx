@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormSection } from '@/components/bikes/FormSection';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Section } from '@/components/common/Section';
 import { useStores } from '@/hooks/appContext';
 import type { Witness } from '@/logic/incident';
 import { createId } from '@/logic/record';
@@ -37,7 +37,7 @@ export function WitnessFields({ witnesses, onChange }: Props): ReactElement {
   }
 
   return (
-    <Section title={t('incidents.sections.witnesses')}>
+    <FormSection title={t('incidents.sections.witnesses')}>
       {witnesses.map((witness, index) => (
         <Card key={witness.id}>
           <DetailField
@@ -66,6 +66,6 @@ export function WitnessFields({ witnesses, onChange }: Props): ReactElement {
           onPress={() => onChange([...witnesses, { id: createId(), name: '', phone: '' }])}
         />
       )}
-    </Section>
+    </FormSection>
   );
 }
