@@ -37,7 +37,7 @@ export function BikeCard({ bike }: Props): ReactElement {
         <Icon name="chevron-forward" size={18} tone="secondary" />
       </Touchable>
       <Button
-        label={t('bikes.policeCard.open')}
+        label={t('bikes.policeCard.title')}
         accessibilityLabel={t('bikes.policeCard.openFor', { nickname: bike.nickname })}
         icon="id-card-outline"
         variant="outline"

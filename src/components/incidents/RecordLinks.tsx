@@ -24,7 +24,7 @@ export function RecordLinks({ incident }: Props): ReactElement {
           onPress={() => router.navigate(`/incidents/${incident.id}/details`)}
         />
         <ListRow
-          title={t('incidents.record.policeCard')}
+          title={t('bikes.policeCard.title')}
           subtitle={t('incidents.record.policeCardSummary')}
           leading={<RoundIcon name="id-card" />}
           onPress={() => router.navigate(`/incidents/${incident.id}/police-card`)}

@@ -53,8 +53,7 @@ export const bikes = {
       'Its details, insurance and photos will be deleted. Accident and theft records keep their own copy of the details.',
   },
   policeCard: {
-    title: 'Show at the police desk',
-    open: 'Police card',
+    title: 'Police card',
     openFor: 'Police card: {{nickname}}',
   },
   form: {

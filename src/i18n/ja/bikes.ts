@@ -56,9 +56,8 @@ export const bikes: Translation<typeof english> = {
       '登録内容、保険、写真を削除します。事故・盗難の記録にある自転車の情報は残ります。',
   },
   policeCard: {
-    title: '警察の窓口で見せる',
-    open: '警察提示カード',
-    openFor: '警察提示カード: {{nickname}}',
+    title: '警察提示カード',
+    openFor: '警察提示カード：{{nickname}}',
   },
   form: {
     addTitle: '自転車を登録',
@@ -104,7 +103,7 @@ export const bikes: Translation<typeof english> = {
   photos: {
     title: '写真',
     camera: '撮影',
-    library: '写真を選ぶ',
+    library: 'アルバム',
     view: '{{label}}の{{number}}枚目を表示',
     remove: '{{label}}の{{number}}枚目を削除',
     removeTitle: 'この写真を削除しますか？',

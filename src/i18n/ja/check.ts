@@ -67,14 +67,14 @@ export const check: Translation<typeof english> = {
   },
   advice: {
     incident: {
-      accident: '事故の対応が途中だよ。続きを見よう。',
-      theft: '盗難の手続きが途中だよ。続きを見よう。',
+      accident: '事故の対応が途中だよ。\n続きを見よう。',
+      theft: '盗難の手続きが途中だよ。\n続きを見よう。',
     },
-    fault_other: '要修理が{{count}}件あるよ。お店で見てもらおう。',
-    unsafeFault: '乗らないで！ブレーキかタイヤの修理が必要だよ。',
-    insuranceExpired: '自転車保険の期限が切れているよ。更新しよう。',
+    fault_other: '要修理が{{count}}件あるよ。\nお店で直そう。',
+    unsafeFault: '乗らないで！\nブレーキかタイヤの修理が必要だよ。',
+    insuranceExpired: '保険の期限が切れたよ。\n更新しよう。',
     insuranceExpiring: '自転車保険は{{date}}まで。更新を忘れずに！',
-    firstCheck: '自転車の調子はどう？はじめての点検をしよう。',
-    overdueCheck: '前回の点検から{{dayCount}}日。そろそろ点検しよう。',
+    firstCheck: '調子はどう？\nはじめての点検をしよう。',
+    overdueCheck: '前回の点検から{{dayCount}}日。\nそろそろ点検！',
   },
 };

@@ -54,7 +54,7 @@ export function BikeDetailScreen(): ReactElement {
       }
       footer={
         <Button
-          label={t('bikes.policeCard.open')}
+          label={t('bikes.policeCard.title')}
           icon="id-card-outline"
           onPress={() => router.navigate(`/bike/${id}/police-card`)}
         />

@@ -22,10 +22,10 @@ export function IncidentPoliceCardScreen(): ReactElement {
   return (
     <Screen
       header={
-        <ScreenHeader title={t('incidents.policeCard.title')}>
+        <ScreenHeader title={t('bikes.policeCard.title')}>
           <IconButton
             icon="create-outline"
-            accessibilityLabel={t('incidents.policeCard.editDetails')}
+            accessibilityLabel={t('incidents.record.editDetails')}
             onPress={() => router.navigate(`/incidents/${incident.id}/details`)}
           />
         </ScreenHeader>
