@@ -5,14 +5,14 @@ const PHASE_DURATION_MS = 300;
 
 /** Returns whether the light is lit: always, or in alternating phases while `isFlashing`. */
 export function useFlashing(isFlashing: boolean): boolean {
-  const [isLit, setLit] = useState(true);
+  const [isLit, setIsLit] = useState(true);
 
   useEffect(() => {
     if (!isFlashing) return;
-    const timer = setInterval(() => setLit((wasLit) => !wasLit), PHASE_DURATION_MS);
+    const timer = setInterval(() => setIsLit((wasLit) => !wasLit), PHASE_DURATION_MS);
     return () => {
       clearInterval(timer);
-      setLit(true);
+      setIsLit(true);
     };
   }, [isFlashing]);
 

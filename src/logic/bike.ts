@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { photoNameSchema } from './photo';
 import { calendarDateSchema, idSchema, timestampSchema } from './record';
 
-export const insuranceSchema = z.object({
+const insuranceSchema = z.object({
   insurer: z.string(),
   policyNo: z.string(),
   validUntil: calendarDateSchema.nullable(),

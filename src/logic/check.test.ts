@@ -8,7 +8,7 @@ import {
   findOpenFaults,
   isUnsafeToRide,
   resolveDraftBike,
-  summariseCheck,
+  summarizeCheck,
 } from './check';
 
 const [commuter, shopper] = createSampleBikes(0);
@@ -98,7 +98,7 @@ it.each([
 
 it('summarises a check with unchecked items as partial', () => {
   const check = createCheckSession(createDraft([1, 2]), null, DATE);
-  expect(summariseCheck(check, [check])).toMatchObject({ verdict: 'partial', okCount: 2 });
+  expect(summarizeCheck(check, [check])).toMatchObject({ verdict: 'partial', okCount: 2 });
 });
 
 it('rejects a saved check whose results are out of order', () => {

@@ -167,7 +167,7 @@ export function findOpenFaults(
   );
 }
 
-export function summariseCheck(
+export function summarizeCheck(
   check: CheckSession,
   allChecks: readonly CheckSession[],
 ): CheckSummary {

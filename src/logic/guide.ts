@@ -14,7 +14,7 @@ export type GuideStep = {
 
 export type GuidePhase = { title: LocalizedText; steps: readonly GuideStep[] };
 
-export type GuideProgress = {
+type GuideProgress = {
   doneCount: number;
   stepCount: number;
   /** The first unticked step; undefined when every step is ticked. */

@@ -4,7 +4,7 @@ import { DAY_MS } from './time';
 const EXPIRY_WARNING_DAYS = 30;
 
 /** `none` has no details at all; `noExpiryDate` has some, but no `validUntil`. */
-export type InsuranceStatus = 'none' | 'noExpiryDate' | 'valid' | 'expiresSoon' | 'expired';
+type InsuranceStatus = 'none' | 'noExpiryDate' | 'valid' | 'expiresSoon' | 'expired';
 
 /** Cover includes the day `validUntil`. `today` is a YYYY-MM-DD day. */
 export function getInsuranceStatus(insurance: Insurance, today: string): InsuranceStatus {

@@ -30,7 +30,7 @@ describe('alarm screen', () => {
     expect(services.audio.isSirenPlaying).toBe(true);
   });
 
-  it('says so when the siren cannot play', async () => {
+  it('reports that the siren cannot play', async () => {
     await soundAlarm(async ({ services }) => (services.audio.isFailing = true));
 
     expect(screen.getByText(/The siren can’t play/)).toBeVisible();
@@ -47,7 +47,7 @@ describe('Call 110', () => {
     expect(services.links.openedUrls).toEqual(['tel:110']);
   });
 
-  it('leaves the siren one tap away', async () => {
+  it('lets one tap restart the siren', async () => {
     const { services } = await soundAlarm();
     await press('Call 110 (police)');
 
@@ -89,7 +89,7 @@ describe('alarm bar', () => {
     expect(screen).toHavePathname('/alarm');
   });
 
-  it('says so when the siren cannot play', async () => {
+  it('reports that the siren cannot play', async () => {
     await soundAlarm(async ({ services }) => (services.audio.isFailing = true));
 
     await press('Back');

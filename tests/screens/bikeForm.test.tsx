@@ -94,7 +94,7 @@ describe('dates', () => {
 });
 
 describe('leaving', () => {
-  test('an unchanged form closes without a question', async () => {
+  test('an unchanged form closes without a dialog', async () => {
     await renderEditBikeForm();
     await press('Back');
     expect(screen).toHavePathname('/bike/sample-commuter');

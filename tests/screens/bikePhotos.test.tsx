@@ -23,11 +23,17 @@ test('a viewer route with an invalid name is not found', async () => {
   expect(screen.getByText('Nothing here')).toBeVisible();
 });
 
-test('a refused camera permission offers the settings', async () => {
+test('a refused camera permission is reported', async () => {
   const { services } = await renderNewBikeForm();
   services.photos.isCameraDenied = true;
   await press('Camera: Bike photos');
   expect(screen.getByText('Camera access is off')).toBeVisible();
+});
+
+test('a refused camera permission offers the settings', async () => {
+  const { services } = await renderNewBikeForm();
+  services.photos.isCameraDenied = true;
+  await press('Camera: Bike photos');
   await press('Open settings');
   expect(services.links.appSettingsOpenCount).toBe(1);
 });
@@ -46,7 +52,7 @@ test('a photo that cannot be stored shows an error', async () => {
   expect(screen.getByText('Couldn’t add the photo')).toBeVisible();
 });
 
-test('a selection over the limit fills the field and no more', async () => {
+test('a selection over the limit is truncated to the limit', async () => {
   const { services } = await renderNewBikeForm();
   services.photos.selectionCount = 3;
   await press('Library: Registration slip');

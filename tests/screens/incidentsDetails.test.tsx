@@ -50,7 +50,7 @@ describe('accident details', () => {
     expect(screen.queryByText(/full phone number/)).toBeNull();
   });
 
-  test('a field at its length limit says so', async () => {
+  test('a field at its length limit shows a message', async () => {
     await openDetails('accident');
     await typeText('Address', 'a'.repeat(200));
     expect(screen.getByText('That’s the limit of 200 characters.')).toBeVisible();

@@ -117,7 +117,7 @@ describe('brightness', () => {
     expect(brightness.isMaximized).toBe(true);
   });
 
-  it('is left alone when the app returns after the light has closed', async () => {
+  it('stays restored when the app returns after the light has closed', async () => {
     const { brightness, lifecycle } = await openLight();
     await press('Tap to turn off the light');
     await act(async () => lifecycle.setForeground(false));

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
 import type { CheckStatus } from '@/logic/check';
 import { colors, radius, spacing, touchTarget } from '@/theme/tokens';
 import { statusBackgrounds, toneColors } from '@/theme/tones';
-
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
 
 const ANSWERS = [
   { status: 'repair', icon: 'build', tone: 'caution' },

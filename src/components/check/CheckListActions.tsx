@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/common/Button';
 import { type CheckResult, countAnswers, findNextUncheckedItemId } from '@/logic/check';
 import { spacing } from '@/theme/tokens';
-
-import { Button } from '../common/Button';
 
 type Props = {
   results: readonly CheckResult[];

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { CheckPoint } from '@/logic/check';
 import { spacing } from '@/theme/tokens';
 
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 import { NumberBadge } from './NumberBadge';
 
 type Props = { points: readonly CheckPoint[] };

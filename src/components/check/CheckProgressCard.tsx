@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import { CHECK_ITEM_COUNT, type CheckResult, countAnswers } from '@/logic/check';
 import { radius, spacing } from '@/theme/tokens';
 
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { ProgressBar } from '../common/ProgressBar';
 import { BicycleDrawing } from './BicycleDrawing';
 import { toPartHighlights } from './partHighlights';
 

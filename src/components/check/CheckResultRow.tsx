@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
+import { ListRow } from '@/components/common/ListRow';
+import { StatusPill } from '@/components/common/StatusPill';
 import { useCheckItemTitles } from '@/hooks/useCheckItemTitles';
 import type { CheckResult } from '@/logic/check';
 import { spacing } from '@/theme/tokens';
 
-import { AppText } from '../common/AppText';
-import { ListRow } from '../common/ListRow';
-import { StatusPill } from '../common/StatusPill';
 import { BADGE_SIZE, NumberBadge } from './NumberBadge';
 
 const PILLS = {

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/common/AppText';
+import { MascotSpeech } from '@/components/common/MascotSpeech';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCheckBikeName } from '@/hooks/useCheckBikeName';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { CHECK_ITEM_COUNT, type CheckSession, type CheckSummary } from '@/logic/check';
-
-import { AppText } from '../common/AppText';
-import { MascotSpeech } from '../common/MascotSpeech';
 
 const POSES = {
   repair: 'mechanic',

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { colors, radius } from '@/theme/tokens';
-
-import { AppText } from '../common/AppText';
 
 export const BADGE_SIZE = 28;
 

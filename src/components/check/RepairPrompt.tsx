@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
 import { navigateToTab } from '@/hooks/navigation';
 import { useCheckItemTitles } from '@/hooks/useCheckItemTitles';
 import { type CheckResult, isUnsafeToRide } from '@/logic/check';
-
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 
 type Props = {
   faults: readonly CheckResult[];

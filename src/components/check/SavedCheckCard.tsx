@@ -3,15 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { StatusPill } from '@/components/common/StatusPill';
 import { useCheckBikeName } from '@/hooks/useCheckBikeName';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { CHECK_ITEM_COUNT, type CheckSession, type CheckSummary } from '@/logic/check';
 import { spacing } from '@/theme/tokens';
-
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
-import { StatusPill } from '../common/StatusPill';
 
 const PILLS = {
   repair: { icon: 'build', tone: 'caution' },

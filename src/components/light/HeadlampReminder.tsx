@@ -8,11 +8,11 @@ const REMINDER_DURATION_MS = 3000;
 
 export function HeadlampReminder(): ReactElement | null {
   const { t } = useTranslation();
-  const [isVisible, setVisible] = useState(true);
+  const [isVisible, setIsVisible] = useState(true);
   useAnnouncement(t('safety.notes.headlamp'));
 
   useEffect(() => {
-    const timer = setTimeout(() => setVisible(false), REMINDER_DURATION_MS);
+    const timer = setTimeout(() => setIsVisible(false), REMINDER_DURATION_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import type { MascotPose } from '@/components/common/MascotFace';
+import { MascotSpeech } from '@/components/common/MascotSpeech';
 import { getSafetyTip } from '@/data/safetyTips';
 import { useAdvice } from '@/hooks/useAdvice';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Advice } from '@/logic/advice';
 import { spacing } from '@/theme/tokens';
-
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import type { MascotPose } from '../common/MascotFace';
-import { MascotSpeech } from '../common/MascotSpeech';
 
 type Speech = { message: string; pose: MascotPose; href: Href };
 

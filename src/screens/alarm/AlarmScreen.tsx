@@ -14,10 +14,9 @@ import { useStores } from '@/hooks/appContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useLinks } from '@/hooks/useLinks';
+import { EMERGENCY_NUMBERS } from '@/logic/emergencyNumbers';
 import type { AlarmStatus } from '@/stores/alarmStore';
 import { colors, spacing } from '@/theme/tokens';
-
-const POLICE_NUMBER = '110';
 
 const BACKGROUND_COLORS: Record<AlarmStatus, string> = {
   off: colors.background,
@@ -50,7 +49,7 @@ export function AlarmScreen(): ReactElement {
             icon="call"
             label={t('alarm.call')}
             accessibilityLabel={t('alarm.callLabel')}
-            onPress={() => dial(POLICE_NUMBER)}
+            onPress={() => dial(EMERGENCY_NUMBERS.police)}
           />
         </>
       }

@@ -8,8 +8,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useStores } from '@/hooks/appContext';
 import { navigateToTab } from '@/hooks/navigation';
 import type { Bike } from '@/logic/bike';
-
-import { NotFoundScreen } from '../app/NotFoundScreen';
+import { NotFoundScreen } from '@/screens/app/NotFoundScreen';
 
 export function CheckBikeScreen(): ReactElement {
   const { t } = useTranslation();

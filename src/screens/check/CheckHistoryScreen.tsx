@@ -10,7 +10,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useStores } from '@/hooks/appContext';
 import { navigateToTab } from '@/hooks/navigation';
-import { summariseCheck } from '@/logic/check';
+import { summarizeCheck } from '@/logic/check';
 import { spacing } from '@/theme/tokens';
 
 export function CheckHistoryScreen(): ReactElement {
@@ -23,7 +23,7 @@ export function CheckHistoryScreen(): ReactElement {
         data={savedChecks}
         keyExtractor={(check) => check.id}
         renderItem={({ item }) => (
-          <SavedCheckCard check={item} summary={summariseCheck(item, savedChecks)} />
+          <SavedCheckCard check={item} summary={summarizeCheck(item, savedChecks)} />
         )}
         ListEmptyComponent={
           <EmptyState

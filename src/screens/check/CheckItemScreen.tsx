@@ -26,8 +26,7 @@ import {
   getBikePart,
   MAX_NOTE_LENGTH,
 } from '@/logic/check';
-
-import { NotFoundScreen } from '../app/NotFoundScreen';
+import { NotFoundScreen } from '@/screens/app/NotFoundScreen';
 
 /** Keeps the answer visible, and stops a double tap from answering the next item. */
 export const NEXT_ITEM_DELAY_MS = 400;

@@ -15,7 +15,7 @@ import { Note } from '@/components/common/Note';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useServices, useStores } from '@/hooks/appContext';
-import { countAnswers, filterByStatus, resolveDraftBike, summariseCheck } from '@/logic/check';
+import { countAnswers, filterByStatus, resolveDraftBike, summarizeCheck } from '@/logic/check';
 
 function openItem(itemId: number): void {
   router.navigate(`/checks/item/${itemId}`);
@@ -75,7 +75,7 @@ export function CheckListScreen(): ReactElement {
       {lastCheck && !isStarted && (
         <SavedCheckCard
           check={lastCheck}
-          summary={summariseCheck(lastCheck, savedChecks)}
+          summary={summarizeCheck(lastCheck, savedChecks)}
           caption={t('check.saved.latest')}
         />
       )}

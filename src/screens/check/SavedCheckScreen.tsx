@@ -16,9 +16,8 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useStores } from '@/hooks/appContext';
 import { navigateBack } from '@/hooks/navigation';
 import { useCheckItemTitles } from '@/hooks/useCheckItemTitles';
-import { filterByStatus, getBikePart, summariseCheck } from '@/logic/check';
-
-import { NotFoundScreen } from '../app/NotFoundScreen';
+import { filterByStatus, getBikePart, summarizeCheck } from '@/logic/check';
+import { NotFoundScreen } from '@/screens/app/NotFoundScreen';
 
 export function SavedCheckScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +28,7 @@ export function SavedCheckScreen(): ReactElement {
   const check = savedChecks.find((candidate) => candidate.id === id);
   if (!check) return <NotFoundScreen />;
 
-  const summary = summariseCheck(check, savedChecks);
+  const summary = summarizeCheck(check, savedChecks);
   const { openFaults } = summary;
   const highlightedResults =
     openFaults.length > 0 ? openFaults : filterByStatus(check.results, 'ok');

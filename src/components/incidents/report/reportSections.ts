@@ -14,7 +14,7 @@ import { formatAccuracy, formatCoordinates, formatLocalDateTime } from '../forma
 /** `value` is a string where it is the rider's own text, which is not translated. */
 export type ReportRow = { label: LocalizedText; value: LocalizedText | string };
 
-export type ReportSection = { title: LocalizedText; rows: ReportRow[] };
+type ReportSection = { title: LocalizedText; rows: ReportRow[] };
 
 type FieldName = Exclude<keyof typeof messages.fields, 'witnessName' | 'witnessPhone'>;
 type SectionName = keyof typeof messages.sections;
