@@ -83,6 +83,15 @@ export const scenes: Scenes = {
     await openGuide(app, 'theft');
     await app.press('Sample commuter');
   },
+  async theftMissingNumber(app) {
+    await app.page.evaluate(async () => {
+      await preview.samples.loadBikes();
+      const [bike] = preview.stores.bikes.getState().records;
+      if (bike) await preview.stores.bikes.save({ ...bike, frameNo: '' });
+    });
+    await openGuide(app, 'theft');
+    await app.press('Sample commuter');
+  },
   async theftActions(app) {
     await openGuide(app, 'theft');
     await app.scrollToText(app.t('incidents.call.title'));
