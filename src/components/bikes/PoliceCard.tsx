@@ -36,7 +36,11 @@ export function PoliceCard({ bike, isCompact = false }: Props): ReactElement {
         <AppText role="heading" variant="figure" maxFontSizeMultiplier={1.3}>
           {bike.nickname}
         </AppText>
-        {description ? <AppText variant="heading">{description}</AppText> : null}
+        {description ? (
+          <AppText variant="heading" maxFontSizeMultiplier={1.5}>
+            {description}
+          </AppText>
+        ) : null}
       </View>
       <PoliceCardRow field="antiTheftRegNo" value={bike.antiTheftRegNo} isNumber />
       <PoliceCardRow field="frameNo" value={bike.frameNo} isNumber />

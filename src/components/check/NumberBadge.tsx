@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { colors, radius } from '@/theme/tokens';
 
-export const BADGE_SIZE = 28;
-
 type Props = { value: number };
 
 export function NumberBadge({ value }: Props): ReactElement {
@@ -20,8 +18,8 @@ export function NumberBadge({ value }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
+    width: 28,
+    height: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -50,7 +50,7 @@ export const incidents = {
     change: 'Change bike',
     deleted: 'This bike is no longer in My Bike. Its details are kept here.',
     other: 'None of these',
-    notListed: 'Not listed? Carry on without choosing one.',
+    notListed: 'Not listed? You can skip this.',
     none: 'No bike is saved in My Bike, but every step works without one. Your bike’s numbers are on its registration slip.',
   },
   record: {

@@ -14,7 +14,7 @@ export const alarm: Translation<typeof english> = {
     sounding: '人のいる場所へ逃げてください。\n110番にかけると音は止まります。',
     vibrationOnly: '音を出せません（再試行中）。\n大声で助けを呼んでください。',
   },
-  headphones: '接続中のイヤホンから音が出ます。\n先に接続を外してください。',
+  headphones: 'イヤホン接続中は周囲に鳴りません。\n先に接続を外してください。',
   openHint: '防犯ブザーの画面を開きます',
   notification: 'ブザー作動中（アプリを開いて停止）',
 };
