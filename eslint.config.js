@@ -71,6 +71,7 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', { name: 'crypto', message: HERMES_MESSAGE }],
       'no-restricted-properties': [
         'error',
+        { object: 'router', property: 'push', message: 'A double tap pushes twice; use navigate.' },
         { property: 'toSorted', message: HERMES_MESSAGE },
         ...['RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
           object: 'Intl',

@@ -74,7 +74,7 @@ export const CHECK_ITEMS: Record<BikePart, CheckItem> = {
       {
         text: {
           en: 'The wheel nuts or quick-release levers are tight.',
-          ja: '車軸のナットやクイックリリースに、ゆるみがない',
+          ja: '車軸のナットやクイックリリースに、緩みがない',
         },
       },
     ],

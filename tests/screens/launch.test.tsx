@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import * as headerModule from '@/components/ride/HomeHeader';
 
@@ -60,6 +61,25 @@ describe('routes', () => {
     await press('Back');
 
     expect(screen.getByRole('button', { name: 'Start' })).toBeVisible();
+  });
+
+  it('keeps the tabs beneath a cold deep link, for Android Back', async () => {
+    await renderApp({ url: '/settings' });
+
+    expect(router.canGoBack()).toBe(true);
+  });
+
+  it('opens one screen for a double tap', async () => {
+    await renderApp();
+    const button = screen.getByRole('button', { name: 'History' });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await press('Back');
+
+    expect(screen).toHavePathname('/');
   });
 
   it('shows the error boundary when a screen throws', async () => {

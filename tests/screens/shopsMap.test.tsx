@@ -1,4 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
+import { BackHandler, Platform } from 'react-native';
 
 import { SAMPLE_SHOPS } from '../../dev/registry/sampleShops';
 import { openShops } from '../support/openShops';
@@ -46,6 +47,17 @@ describe('shop map', () => {
     await press('Close');
 
     expect(screen.queryByText('03-0000-0003')).toBeNull();
+  });
+
+  it('closes the card with Back on Android only', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openShops();
+    await press('Pin: Sample Pedal Works');
+
+    const [, handleBack] = addListener.mock.lastCall;
+    await act(async () => handleBack());
+
+    expect(screen.queryByText('03-0000-0003') === null).toBe(Platform.OS === 'android');
   });
 
   it('selects the nearest shop from its summary', async () => {

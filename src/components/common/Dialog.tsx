@@ -57,7 +57,7 @@ export function Dialog({ request, onAnswer }: Props): ReactElement {
       >
         <Card variant="pastel" style={styles.panel}>
           {hasMascot && <Mascot pose={isDestructive ? 'worried' : 'thinking'} size={104} />}
-          <AppText role="heading" variant="title" isCentered>
+          <AppText role="heading" variant="title" isCentered maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
           {message ? (

@@ -51,7 +51,7 @@ export function LastRideCard({ ride }: Props): ReactElement {
         kcal,
         warnings,
       })}
-      onPress={() => router.push(`/rides/${ride.id}`)}
+      onPress={() => router.navigate(`/rides/${ride.id}`)}
       style={styles.card}
     >
       <View style={styles.titleRow}>

@@ -38,7 +38,7 @@ export function RideCapNotice(): ReactElement | null {
       <Button
         variant="whiteOutline"
         label={t('history.cap.backUp')}
-        onPress={() => router.push('/settings/backup')}
+        onPress={() => router.navigate('/settings/backup')}
       />
     </Banner>
   );

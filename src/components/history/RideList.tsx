@@ -43,7 +43,7 @@ export function RideList({ rides, children }: Props): ReactElement {
   function openRide(ride: Ride): void {
     if (swipingRideId.current === ride.id) return;
     listRef.current?.closeAllOpenRows();
-    router.push(`/rides/${ride.id}`);
+    router.navigate(`/rides/${ride.id}`);
   }
 
   function requestDeletion(ride: Ride): void {

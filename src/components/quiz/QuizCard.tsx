@@ -22,7 +22,9 @@ export function QuizCard(): ReactElement {
   return (
     <Card variant="pastel" onPress={() => router.navigate('/quiz')} style={styles.card}>
       <View style={styles.text}>
-        <AppText variant="title">{t('quiz.title')}</AppText>
+        <AppText variant="title" maxFontSizeMultiplier={1.5}>
+          {t('quiz.title')}
+        </AppText>
         <AppText variant="caption" tone="secondary">
           {t('quiz.card.summary', { total })}
         </AppText>

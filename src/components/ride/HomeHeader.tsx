@@ -44,7 +44,7 @@ export function HomeHeader(): ReactElement {
         icon="settings-sharp"
         variant="accent"
         accessibilityLabel={t('settings.title')}
-        onPress={() => router.push('/settings')}
+        onPress={() => router.navigate('/settings')}
       />
     </View>
   );

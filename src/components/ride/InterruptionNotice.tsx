@@ -43,7 +43,7 @@ export function InterruptionNotice({ ride, isStartBlocked }: Props): ReactElemen
           label={t('ride.interruption.view')}
           variant="whiteOutline"
           style={styles.button}
-          onPress={() => router.push(`/rides/${ride.id}`)}
+          onPress={() => router.navigate(`/rides/${ride.id}`)}
         />
         <Button
           label={t('ride.interruption.dismiss')}

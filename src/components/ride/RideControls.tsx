@@ -39,7 +39,7 @@ export function RideControls(): ReactElement {
     if (!isConfirmed) return;
     const rideId = await rideRecorder.stop();
     haptics.play(rideId ? 'success' : 'error');
-    if (rideId) router.push(`/rides/${rideId}`);
+    if (rideId) router.navigate(`/rides/${rideId}`);
   }
 
   return (
@@ -49,13 +49,13 @@ export function RideControls(): ReactElement {
           icon="flashlight"
           iconTone="default"
           label={t('ride.light')}
-          onPress={() => router.push('/light')}
+          onPress={() => router.navigate('/light')}
         />
         <ShortcutTile
           icon="megaphone"
           iconTone="default"
           label={t('ride.alarm')}
-          onPress={() => router.push('/alarm')}
+          onPress={() => router.navigate('/alarm')}
         />
         <ShortcutTile
           icon="medkit"

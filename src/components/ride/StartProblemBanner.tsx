@@ -16,7 +16,7 @@ export function StartProblemBanner({ problem }: Props): ReactElement {
 
   async function retrySave(): Promise<void> {
     const rideId = await rideCompletion.retrySave();
-    if (rideId) router.push(`/rides/${rideId}`);
+    if (rideId) router.navigate(`/rides/${rideId}`);
   }
 
   if (problem === 'unsaved') {

@@ -36,13 +36,13 @@ export function DataSection(): ReactElement {
           title={t('backup.title')}
           subtitle={t('backup.summary')}
           leading={<Icon name="archive" size={22} tone="accent" />}
-          onPress={() => router.push('/settings/backup')}
+          onPress={() => router.navigate('/settings/backup')}
         />
         <ListRow
           title={t('backup.privacy.title')}
           subtitle={t('backup.privacy.summary')}
           leading={<Icon name="lock-closed" size={22} tone="accent" />}
-          onPress={() => router.push('/settings/privacy')}
+          onPress={() => router.navigate('/settings/privacy')}
         />
       </ListGroup>
       <StorageCard />

@@ -4,6 +4,7 @@ import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
+import { LIST_WINDOW } from '@/components/common/listWindow';
 import { Note } from '@/components/common/Note';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { MapIssue } from '@/hooks/useShopView';
@@ -78,6 +79,7 @@ export function ShopList({
     <FlatList
       testID="shop-list"
       data={nearestShops}
+      {...LIST_WINDOW}
       extraData={expandedShop}
       keyExtractor={({ shop }) => shop.id}
       renderItem={({ item }) =>

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/common/IconButton';
 import { useServices, useStores } from '@/hooks/appContext';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSearchNearRider } from '@/hooks/useRiderLocation';
@@ -49,6 +50,7 @@ export function ShopMapPanel({
   // The map opens on a shop selected in the list, and stays there until `origin` changes.
   const [initial] = useState({ origin, center: selectedShop?.shop ?? origin });
   useAnnouncement(selectedShop?.shop.name ?? null);
+  useAndroidBack(selectedShop && (() => onSelectShop(null)));
 
   // A map on a hidden tab may not load, so the timeout runs only while this tab is focused.
   useFocusEffect(

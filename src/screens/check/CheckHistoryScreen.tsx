@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { SavedCheckCard } from '@/components/check/SavedCheckCard';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { LIST_WINDOW } from '@/components/common/listWindow';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useStores } from '@/hooks/appContext';
@@ -21,6 +22,7 @@ export function CheckHistoryScreen(): ReactElement {
     <Screen isScrollable={false} header={<ScreenHeader title={t('check.history.title')} />}>
       <FlatList
         data={savedChecks}
+        {...LIST_WINDOW}
         keyExtractor={(check) => check.id}
         renderItem={({ item }) => (
           <SavedCheckCard check={item} summary={summarizeCheck(item, savedChecks)} />

@@ -47,17 +47,17 @@ export function RideHomeScreen(): ReactElement {
         <ShortcutTile
           icon="flashlight"
           label={t('ride.light')}
-          onPress={() => router.push('/light')}
+          onPress={() => router.navigate('/light')}
         />
         <ShortcutTile
           icon="megaphone"
           label={t('ride.alarm')}
-          onPress={() => router.push('/alarm')}
+          onPress={() => router.navigate('/alarm')}
         />
         <ShortcutTile
           icon="time"
           label={t('ride.history')}
-          onPress={() => router.push('/history')}
+          onPress={() => router.navigate('/history')}
         />
       </View>
       {lastRide && <LastRideCard ride={lastRide} />}

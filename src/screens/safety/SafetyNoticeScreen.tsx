@@ -71,7 +71,7 @@ export function SafetyNoticeScreen(): ReactElement {
       <Button
         label={t('safety.moreNotes')}
         variant="text"
-        onPress={() => router.push('/safety/notes')}
+        onPress={() => router.navigate('/safety/notes')}
       />
       {isFirstLaunch && consentForm}
     </Screen>

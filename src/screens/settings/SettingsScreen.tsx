@@ -65,12 +65,12 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             title={t('safety.title')}
             leading={<Icon name="shield-checkmark" size={22} tone="accent" />}
-            onPress={() => router.push('/safety')}
+            onPress={() => router.navigate('/safety')}
           />
           <ListRow
             title={t('settings.aboutApp')}
             leading={<Icon name="information-circle" size={22} tone="accent" />}
-            onPress={() => router.push('/about')}
+            onPress={() => router.navigate('/about')}
           />
         </ListGroup>
       </Section>
