@@ -15,8 +15,8 @@ function parseRecords(records) {
 }
 
 describe('parseRegistryReply', () => {
-  it('maps a record and drops its unknown fields', () => {
-    expect(parseRecords([{ ...RECORD, fax: '03-1234-5679' }])).toEqual([RECORD]);
+  it('maps a record and drops its unknown fields', async () => {
+    expect(await parseRecords([{ ...RECORD, fax: '03-1234-5679' }])).toEqual([RECORD]);
   });
 
   it.each([
@@ -27,23 +27,32 @@ describe('parseRegistryReply', () => {
     ['hours', '１０：００～１９：００', '10:00～19:00'],
     ['lat', '35.6812', 35.6812],
     ['lon', '１３９．７６７１', 139.7671],
-  ])('maps the %s %p to %p', (field, value, expected) => {
-    expect(parseRecords([{ ...RECORD, [field]: value }])[0][field]).toBe(expected);
+  ])('maps the %s %p to %p', async (field, value, expected) => {
+    expect((await parseRecords([{ ...RECORD, [field]: value }]))[0][field]).toBe(expected);
   });
 
-  it('ignores a byte order mark', () => {
-    expect(parseRegistryReply(`\uFEFF${JSON.stringify([RECORD])}`)).toEqual([RECORD]);
+  it('lets other work run during a large reply', async () => {
+    const otherWork = jest.fn();
+    setTimeout(otherWork, 0);
+
+    await parseRecords(Array.from({ length: 1000 }, (_, id) => ({ ...RECORD, id })));
+
+    expect(otherWork).toHaveBeenCalled();
+  });
+
+  it('ignores a byte order mark', async () => {
+    expect(await parseRegistryReply(`\uFEFF${JSON.stringify([RECORD])}`)).toEqual([RECORD]);
   });
 
   it.each([
     ['structured', { monday: '09:00-18:00' }],
     ['overlong', 'a'.repeat(201)],
-  ])('keeps a record without its hours when they are %s', (_description, hours) => {
-    expect(parseRecords([{ ...RECORD, hours }])).toEqual([{ ...RECORD, hours: '' }]);
+  ])('keeps a record without its hours when they are %s', async (_description, hours) => {
+    expect(await parseRecords([{ ...RECORD, hours }])).toEqual([{ ...RECORD, hours: '' }]);
   });
 
-  it('maps a missing address, phone or hours to empty text', () => {
-    const [shop] = parseRecords([{ ...RECORD, address: undefined, phone: null, hours: ' ' }]);
+  it('maps a missing address, phone or hours to empty text', async () => {
+    const [shop] = await parseRecords([{ ...RECORD, address: undefined, phone: null, hours: ' ' }]);
 
     expect(shop).toMatchObject({ address: '', phone: '', hours: '' });
   });
@@ -55,8 +64,8 @@ describe('parseRegistryReply', () => {
     ['has no coordinates', { ...RECORD, id: 'other', lat: null, lon: '' }],
     ['has swapped coordinates', { ...RECORD, id: 'other', lat: RECORD.lon, lon: RECORD.lat }],
     ['repeats an ID', { ...RECORD, name: 'Duplicate' }],
-  ])('skips a record that %s', (_description, record) => {
-    expect(parseRecords([RECORD, record])).toEqual([RECORD]);
+  ])('skips a record that %s', async (_description, record) => {
+    expect(await parseRecords([RECORD, record])).toEqual([RECORD]);
   });
 
   it.each([
@@ -67,7 +76,7 @@ describe('parseRegistryReply', () => {
     ['an empty list', 'empty', '[]'],
     ['too many records', 'oversized', JSON.stringify(Array(MAX_SHOP_COUNT + 1).fill({}))],
     ['too many bytes', 'oversized', `["${'店'.repeat(MAX_REPLY_BYTES / 3)}"]`],
-  ])('rejects %s as %s', (_description, failure, body) => {
-    expect(() => parseRegistryReply(body)).toThrow(expect.objectContaining({ failure }));
+  ])('rejects %s as %s', async (_description, failure, body) => {
+    await expect(parseRegistryReply(body)).rejects.toMatchObject({ failure });
   });
 });

@@ -1,4 +1,5 @@
-import { uniqBy } from 'es-toolkit/array';
+import { chunk, uniqBy } from 'es-toolkit/array';
+import { delay } from 'es-toolkit/promise';
 import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
 
@@ -6,6 +7,8 @@ import type { Shop } from './shop';
 
 export const MAX_REPLY_BYTES = 10_000_000;
 export const MAX_SHOP_COUNT = 30_000;
+/** Records validated between two yields to the event loop: under one frame of work. */
+const VALIDATION_BATCH_SIZE = 300;
 
 /** In characters. The cache's chunk size relies on these limits. */
 export const MAX_FIELD_LENGTHS = { id: 64, name: 100, address: 200, phone: 32, hours: 200 };
@@ -57,9 +60,9 @@ const recordSchema = z.object({
 
 /**
  * Maps the registry's response `body` to shops, skipping malformed records and repeated IDs.
- * Throws a `RegistryError` unless at least one shop results. docs/shops.md has the format.
+ * Rejects with a `RegistryError` unless at least one shop results. docs/shops.md has the format.
  */
-export function parseRegistryReply(body: string): Shop[] {
+export async function parseRegistryReply(body: string): Promise<Shop[]> {
   if (new TextEncoder().encode(body).length > MAX_REPLY_BYTES) throw new RegistryError('oversized');
 
   // `trim` removes a byte order mark, which `JSON.parse` rejects.
@@ -68,7 +71,11 @@ export function parseRegistryReply(body: string): Shop[] {
   if (records.length === 0) throw new RegistryError('empty');
   if (records.length > MAX_SHOP_COUNT) throw new RegistryError('oversized');
 
-  const shops = records.flatMap((record) => recordSchema.safeParse(record).data ?? []);
+  const shops: Shop[] = [];
+  for (const [batchIndex, batch] of chunk(records, VALIDATION_BATCH_SIZE).entries()) {
+    if (batchIndex > 0) await delay(0);
+    shops.push(...batch.flatMap((record) => recordSchema.safeParse(record).data ?? []));
+  }
   if (shops.length === 0) throw new RegistryError('malformed');
   return uniqBy(shops, (shop) => shop.id);
 }

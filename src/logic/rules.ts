@@ -51,6 +51,7 @@ function getSearchText(entry: SearchableEntry): string {
 
 /** Returns the `entries` that contain every word of `query`, in either language. */
 export function searchRules<T extends SearchableEntry>(entries: readonly T[], query: string): T[] {
+  if (query === '') return [...entries];
   const words = normalizeText(query).split(/\s+/);
   return entries.filter((entry) => {
     const searchText = getSearchText(entry);
