@@ -53,6 +53,7 @@ export function RideSummary({ ride }: Props): ReactElement {
       {trackQuery.data && <SpeedChart ride={ride} track={trackQuery.data} />}
       <OverspeedEventList ride={ride} />
       <Note text={t('safety.notes.location')} />
+      <Note text={t('safety.notes.phoneModel')} />
       <Button
         variant="dangerText"
         icon="trash-outline"

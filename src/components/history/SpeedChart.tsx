@@ -93,7 +93,10 @@ export function SpeedChart({ ride, track }: Props): ReactElement | null {
       </View>
       <AppText variant="caption">
         {ride.overspeedSec > 0
-          ? t('history.speed.above', overspeedTime)
+          ? t(
+              `history.speed.${overspeedTime.minutes > 0 ? 'above' : 'aboveUnderMinute'}`,
+              overspeedTime,
+            )
           : t('history.speed.within')}
       </AppText>
     </Card>

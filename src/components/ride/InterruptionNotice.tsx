@@ -11,6 +11,9 @@ import { canContinueRide } from '@/logic/recording/timeouts';
 import type { Ride } from '@/logic/ride';
 import { spacing } from '@/theme/tokens';
 
+/** The safety note that explains each kind of interruption. */
+const NOTE_KEYS = { background: 'interruptions', heat: 'overheating', gps: 'location' } as const;
+
 type Props = { ride: Ride; isStartBlocked: boolean };
 
 export function InterruptionNotice({ ride, isStartBlocked }: Props): ReactElement {
@@ -22,13 +25,14 @@ export function InterruptionNotice({ ride, isStartBlocked }: Props): ReactElemen
     canContinueRide(ride, clock.now()),
   );
   const time = formatInstant(ride.endedAt, 'time', ride.utcOffsetMinutes);
-  const reason =
-    ride.interruptReason === 'none'
+  const reason = ride.interruptReason;
+  const message =
+    reason === 'none'
       ? undefined
-      : t(`ride.interruption.reasons.${ride.interruptReason}`);
+      : `${t(`ride.interruption.reasons.${reason}`)}\n${t(`safety.notes.${NOTE_KEYS[reason]}`)}`;
 
   return (
-    <Banner title={t('ride.interruption.title', { time })} message={reason}>
+    <Banner title={t('ride.interruption.title', { time })} message={message}>
       {canContinue && (
         <Button
           label={t('ride.interruption.continue')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { Note } from '@/components/common/Note';
 import { useServices, useStores } from '@/hooks/appContext';
 import type { StartProblem } from '@/hooks/useStartProblem';
 
@@ -31,7 +32,9 @@ export function StartProblemBanner({ problem }: Props): ReactElement {
       <Banner
         title={t(`ride.startFailure.${problem}.title`)}
         message={t(`ride.startFailure.${problem}.message`)}
-      />
+      >
+        {problem === 'heat' && <Note text={t('safety.notes.temperature')} />}
+      </Banner>
     );
   }
   return (

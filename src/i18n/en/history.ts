@@ -83,6 +83,7 @@ export const history = {
     reference: 'Reference {{kmh}} km/h',
     description: 'Chart of speed: average {{average}} km/h, maximum {{maximum}} km/h',
     above: 'Above the reference speed for {{minutes}} min {{seconds}} s.',
+    aboveUnderMinute: 'Above the reference speed for {{seconds}} s.',
     within: 'Within the reference speed all the way.',
   },
   events: {

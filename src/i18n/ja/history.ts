@@ -87,6 +87,7 @@ export const history: Translation<typeof english> = {
     reference: '基準速度 {{kmh}} km/h',
     description: '速度のグラフ：平均 {{average}} km/h、最高 {{maximum}} km/h',
     above: '基準速度を超えた時間：{{minutes}}分{{seconds}}秒',
+    aboveUnderMinute: '基準速度を超えた時間：{{seconds}}秒',
     within: '最後まで基準速度内で走りました。',
   },
   events: {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -16,6 +17,9 @@ import { Touchable } from '@/components/common/Touchable';
 import { useStores } from '@/hooks/appContext';
 import { spacing, touchTarget } from '@/theme/tokens';
 
+/** On a shorter screen, the full-size mascot would push the last warning out of view. */
+const MIN_FULL_HERO_HEIGHT = 720;
+
 const WARNINGS = [
   { key: 'noOperation', icon: 'phone-portrait' },
   { key: 'headlamp', icon: 'flashlight' },
@@ -27,14 +31,14 @@ export function SafetyNoticeScreen(): ReactElement {
   const { settings } = useStores();
   const [isFirstLaunch] = useState(() => !settings.getState().noticeAccepted);
   const [isUnderstood, setIsUnderstood] = useState(false);
+  const isCompact = useSafeAreaFrame().height < MIN_FULL_HERO_HEIGHT;
 
   async function acceptNotice(): Promise<void> {
     if (await settings.update({ noticeAccepted: true })) router.replace('/');
   }
 
-  // Inside the scrolling content, so that a small screen shows every warning before the tick.
-  const consentForm = (
-    <View style={styles.form}>
+  const footer = (
+    <>
       <Touchable
         role="checkbox"
         aria-checked={isUnderstood}
@@ -48,14 +52,17 @@ export function SafetyNoticeScreen(): ReactElement {
         </AppText>
       </Touchable>
       <Button label={t('safety.continue')} isDisabled={!isUnderstood} onPress={acceptNotice} />
-    </View>
+    </>
   );
 
   return (
-    <Screen header={!isFirstLaunch && <ScreenHeader title={t('safety.title')} />}>
-      <View style={styles.hero}>
-        <Mascot size={132} />
-        <AppText role="heading" variant="display" isCentered>
+    <Screen
+      header={!isFirstLaunch && <ScreenHeader title={t('safety.title')} />}
+      footer={isFirstLaunch && footer}
+    >
+      <View style={[styles.hero, isCompact && styles.compactHero]}>
+        <Mascot size={isCompact ? 48 : 132} />
+        <AppText role="heading" variant={isCompact ? 'title' : 'display'} isCentered>
           {t('safety.headline')}
         </AppText>
       </View>
@@ -73,15 +80,14 @@ export function SafetyNoticeScreen(): ReactElement {
         variant="text"
         onPress={() => router.navigate('/safety/notes')}
       />
-      {isFirstLaunch && consentForm}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.sm },
+  compactHero: { flexDirection: 'row', justifyContent: 'center' },
   warning: { paddingVertical: spacing.xs },
-  form: { gap: spacing.sm, marginTop: 'auto' },
   consent: {
     minHeight: touchTarget.regular,
     flexDirection: 'row',
