@@ -4,7 +4,7 @@ import type { Bike } from './bike';
 import { type CheckSession, findOpenFaults, isUnsafeToRide } from './check';
 import { type Incident, isIncidentBlank } from './incident';
 import { getInsuranceStatus } from './insurance';
-import { DAY_MS, toCalendarDate } from './time';
+import { toCalendarDate, toDayIndex } from './time';
 
 const CHECK_INTERVAL_DAYS = 30;
 
@@ -27,10 +27,6 @@ export type AdviceInput = {
   today: string;
   utcOffsetMinutes: number;
 };
-
-function toDayIndex(calendarDate: string): number {
-  return Date.parse(calendarDate) / DAY_MS;
-}
 
 /** Reading a guide creates a blank incident, so a blank one counts only on its first day. */
 function findIncidentAdvice(input: AdviceInput): Advice | undefined {

@@ -1,5 +1,5 @@
 import type { Insurance } from './bike';
-import { DAY_MS } from './time';
+import { toDayIndex } from './time';
 
 const EXPIRY_WARNING_DAYS = 30;
 
@@ -11,8 +11,7 @@ export function getInsuranceStatus(insurance: Insurance, today: string): Insuran
   const { insurer, policyNo, claimsPhone, validUntil } = insurance;
   if (!validUntil) return insurer || policyNo || claimsPhone ? 'noExpiryDate' : 'none';
 
-  // Both days parse as midnight UTC, so their difference is a whole number of days.
-  const remainingDayCount = (Date.parse(validUntil) - Date.parse(today)) / DAY_MS;
+  const remainingDayCount = toDayIndex(validUntil) - toDayIndex(today);
   if (remainingDayCount < 0) return 'expired';
   return remainingDayCount <= EXPIRY_WARNING_DAYS ? 'expiresSoon' : 'valid';
 }

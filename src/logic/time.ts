@@ -21,3 +21,8 @@ export function toWallClock(time: number | string, utcOffsetMinutes: number): Da
 export function toCalendarDate(time: number | string, utcOffsetMinutes: number): string {
   return toWallClock(time, utcOffsetMinutes).toISOString().slice(0, 10);
 }
+
+/** Returns the number of days since the epoch. A YYYY-MM-DD day parses as midnight UTC. */
+export function toDayIndex(calendarDate: string): number {
+  return Date.parse(calendarDate) / DAY_MS;
+}

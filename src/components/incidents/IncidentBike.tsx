@@ -11,7 +11,7 @@ import { Card } from '@/components/common/Card';
 import { Note } from '@/components/common/Note';
 import { Section } from '@/components/common/Section';
 import { useStores } from '@/hooks/appContext';
-import { useIncidentBike } from '@/hooks/useIncidentBike';
+import { useBike } from '@/hooks/useBike';
 import type { Bike } from '@/logic/bike';
 import { bikeSnapshotSchema, type Incident } from '@/logic/incident';
 
@@ -22,7 +22,7 @@ export function IncidentBike({ incident, isCompact = false }: Props): ReactEleme
   const { t } = useTranslation();
   const stores = useStores();
   const bikes = useStore(stores.bikes, (state) => state.records);
-  const savedBike = useIncidentBike(incident);
+  const savedBike = useBike(incident.bike?.id);
   const [isChanging, setIsChanging] = useState(false);
 
   function chooseBike(bike: Bike | null): void {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { useServices, useStores } from '@/hooks/appContext';
-import { useIncidentBike } from '@/hooks/useIncidentBike';
+import { useBike } from '@/hooks/useBike';
 import { getBikePhotoNames } from '@/logic/bike';
 import type { Incident } from '@/logic/incident';
 import { toCalendarDate } from '@/logic/time';
@@ -16,7 +16,7 @@ export function SharePdfButton({ incident }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const { clock, pdf, photos } = useServices();
   const { dialogs } = useStores();
-  const bike = useIncidentBike(incident);
+  const bike = useBike(incident.bike?.id);
   const [isSharing, setIsSharing] = useState(false);
 
   /** A theft report also shows the missing bike. A photo whose file is gone is left out. */
