@@ -23,6 +23,17 @@ export type RideStorage = {
   removeOrphanedTracks(): Promise<void>;
 };
 
+/** Returns the keys of the rides, then of their tracks, so that no ride outlives its track. */
+export function listRideKeys(rideIds: readonly string[]): string[] {
+  return [RIDE_KEY_PREFIX, TRACK_KEY_PREFIX].flatMap((prefix) => rideIds.map((id) => prefix + id));
+}
+
+function extractIds(keys: readonly string[], keyPrefix: string): string[] {
+  return keys
+    .filter((key) => key.startsWith(keyPrefix))
+    .map((key) => key.slice(keyPrefix.length).split('/')[0] ?? '');
+}
+
 function limitPointCount(track: readonly TrackPoint[]): readonly TrackPoint[] {
   const stride = Math.ceil(track.length / MAX_TRACK_POINT_COUNT);
   return stride > 1 ? track.filter((_, index) => index % stride === 0) : track;
@@ -30,11 +41,6 @@ function limitPointCount(track: readonly TrackPoint[]): readonly TrackPoint[] {
 
 export function createRideStorage(database: Database): RideStorage {
   const records = createRecordStorage(database, RIDE_KEY_PREFIX, rideSchema);
-
-  async function listIds(keyPrefix: string): Promise<string[]> {
-    const keys = await database.listKeys(keyPrefix);
-    return keys.map((key) => key.slice(keyPrefix.length).split('/')[0] ?? '');
-  }
 
   return {
     loadAll: records.loadAll,
@@ -48,18 +54,15 @@ export function createRideStorage(database: Database): RideStorage {
       await database.write(TRACK_KEY_PREFIX + ride.id, encodeTrack(limitPointCount(track)));
       await records.save(ride);
     },
-    remove: (rideIds) =>
-      removeAtomically(database, [
-        ...rideIds.map(records.getKey),
-        ...rideIds.map((id) => TRACK_KEY_PREFIX + id),
-      ]),
+    remove: (rideIds) => removeAtomically(database, listRideKeys(rideIds)),
     async removeOrphanedTracks() {
+      const keys = await database.listKeys('');
       // The track of a damaged ride stays, like the ride's raw value.
       const rideIds = new Set([
-        ...(await listIds(RIDE_KEY_PREFIX)),
-        ...(await listIds(DAMAGED_KEY_PREFIX + RIDE_KEY_PREFIX)),
+        ...extractIds(keys, RIDE_KEY_PREFIX),
+        ...extractIds(keys, DAMAGED_KEY_PREFIX + RIDE_KEY_PREFIX),
       ]);
-      const orphanIds = (await listIds(TRACK_KEY_PREFIX)).filter((id) => !rideIds.has(id));
+      const orphanIds = extractIds(keys, TRACK_KEY_PREFIX).filter((id) => !rideIds.has(id));
       if (orphanIds.length > 0) await database.remove(orphanIds.map((id) => TRACK_KEY_PREFIX + id));
     },
   };

@@ -11,7 +11,7 @@ import type { Database } from '../database';
 import { createIncidentStorage } from '../incidentStorage';
 import { completeRemoval, scheduleRemoval } from '../pendingRemoval';
 import { createQuizStorage } from '../quizStorage';
-import { RIDE_KEY_PREFIX, TRACK_KEY_PREFIX } from '../rideStorage';
+import { listRideKeys, RIDE_KEY_PREFIX, TRACK_KEY_PREFIX } from '../rideStorage';
 import { createSettingsStorage } from '../settingsStorage';
 import { type ReportProgress, runSteps } from './entries';
 import type { Backup } from './readBackup';
@@ -64,10 +64,7 @@ export async function commitRestore(backup: Backup, options: Options): Promise<v
   const photoSizes = new Map((await photos.list()).map(({ name, byteCount }) => [name, byteCount]));
   const newValues = listNewValues(database, backup, plan).filter(({ key }) => !trackKeys.has(key));
   const newKeys = newValues.map(({ key }) => key);
-  const evictedKeys = plan.evictedRides.flatMap(({ id }) => [
-    RIDE_KEY_PREFIX + id,
-    TRACK_KEY_PREFIX + id,
-  ]);
+  const evictedKeys = listRideKeys(plan.evictedRides.map(({ id }) => id));
   const writtenPhotoNames: string[] = [];
 
   async function writePhoto(name: string): Promise<void> {
