@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { toHiragana } from 'wanakana';
 
 import { foldText } from './foldText';
@@ -40,21 +41,17 @@ function normalizeText(text: string): string {
   return toHiragana(folded, { passRomaji: true, convertLongVowelMark: false });
 }
 
-function getSearchText(entry: SearchableEntry): string {
+const getSearchText = memoize((entry: SearchableEntry): string => {
   const { title, detail, officialName, amountYen, maxAmountYen, maxFineYen, keywords } = entry;
   const amounts = [amountYen, maxAmountYen].filter(Boolean).map((amount) => `${amount}円 yen`);
   const texts = [title.ja, title.en, detail?.ja, detail?.en, officialName, keywords, ...amounts];
   if (amountYen) texts.push(BLUE_TICKET_KEYWORDS);
   if (maxFineYen) texts.push(CRIMINAL_OFFENCE_KEYWORDS);
   return normalizeText(texts.join(' '));
-}
+});
 
 /** Returns the `entries` that contain every word of `query`, in either language. */
 export function searchRules<T extends SearchableEntry>(entries: readonly T[], query: string): T[] {
-  if (query === '') return [...entries];
-  const words = normalizeText(query).split(/\s+/);
-  return entries.filter((entry) => {
-    const searchText = getSearchText(entry);
-    return words.every((word) => searchText.includes(word));
-  });
+  const words = normalizeText(query).match(/\S+/g) ?? [];
+  return entries.filter((entry) => words.every((word) => getSearchText(entry).includes(word)));
 }
