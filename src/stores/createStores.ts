@@ -53,7 +53,7 @@ function withIncidentSync(bikes: BikeStore, incidents: IncidentStore): BikeStore
     ...bikes,
     async save(bike) {
       const isSaved = await bikes.save(bike);
-      if (isSaved) incidents.syncBikes([bike]);
+      if (isSaved) incidents.syncBike(bike);
       return isSaved;
     },
   };

@@ -44,8 +44,8 @@ export type IncidentStore = StoreApi<IncidentState> & {
   addPhotos(id: string, names: readonly string[]): void;
   /** Removes the photo `name`, and deletes its file once the change is written. */
   removePhoto(id: string, name: string): Promise<void>;
-  /** Copies edits of `bikes` into the snapshots of open incidents. */
-  syncBikes(bikes: readonly Bike[]): void;
+  /** Copies edits of `bike` into the snapshots of open incidents. */
+  syncBike(bike: Bike): void;
   /** Writes every unsaved incident. */
   flush(): Promise<void>;
   /** Removes `incident` and its photos. Resolves as `RunWrite` does. */
@@ -158,11 +158,10 @@ export function createIncidentStore({ services, database, runWrite }: StoreConte
       await save({ ...incident, photoNames: without(incident.photoNames, name) });
       if (!unsavedIncidents.has(id)) await deletePhotoFiles([name]);
     },
-    syncBikes(bikes) {
+    syncBike(bike) {
+      const snapshot = bikeSnapshotSchema.parse(bike);
       for (const incident of store.getState().records) {
-        const bike = bikes.find(({ id }) => id === incident.bike?.id);
-        if (!bike || incident.closed) continue;
-        const snapshot = bikeSnapshotSchema.parse(bike);
+        if (incident.closed || incident.bike?.id !== bike.id) continue;
         if (!isEqual(snapshot, incident.bike)) update(incident, { bike: snapshot });
       }
     },
